@@ -21,3 +21,15 @@ class RedactingFormatter(logging.Formatter):
             return ""
         frames = "".join(traceback.format_tb(stack))
         return f"{frames}{exception_type.__module__}.{exception_type.__qualname__}"
+
+
+class GunicornRequestFilter(logging.Filter):
+    """Cuts the client address and the request line from gunicorn's error messages."""
+
+    MESSAGE_PREFIXES = ("Invalid request", "Error handling request")
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        for prefix in self.MESSAGE_PREFIXES:
+            if record.getMessage().startswith(prefix):
+                record.msg, record.args = prefix, ()
+        return True

@@ -27,7 +27,7 @@ def validate_query(request: Request, serializer_class: type[Serializer[Any]]) ->
         raise ApiError(400, "invalid_parameter", "The query has too many parameters.") from error
 
     serializer = serializer_class(data=query.dict())
-    for name in serializer.fields:
+    for name in map(str, serializer.fields):
         _check_raw_values(name, query.getlist(name))
     if not serializer.is_valid():
         name, reasons = next(iter(serializer.errors.items()))

@@ -44,11 +44,10 @@ ROOT_URLCONF = "config.urls"
 WSGI_APPLICATION = "config.wsgi.application"
 APPEND_SLASH = False
 
-DATABASES = {
-    "default": env.db_url(
-        "DATABASE_URL", default="postgres://postgres:postgres@localhost:5432/albor"
-    )
-}
+DATABASE_URL: str = env.str(
+    "DATABASE_URL", default="postgres://postgres:postgres@localhost:5432/albor"
+)
+DATABASES = {"default": env.db_url_config(DATABASE_URL)}
 # The development server starts a thread per request, so it cannot reuse connections.
 DATABASES["default"].setdefault("CONN_MAX_AGE", 0 if DEBUG else 600)
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
@@ -93,6 +92,12 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Directory, geocoding and routing for the Albor app.",
     "VERSION": "1.0.0",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "Day": "directory.hours.periods.ALL_DAYS",
+        "ProtectionScope": "directory.serializers.PROTECTION_SCOPES",
+        "Purpose": "directory.serializers.PURPOSES",
+    },
 }
 
 LOGGING = {

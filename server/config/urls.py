@@ -1,6 +1,9 @@
 from django.urls import include, path
 
+from config.health import HealthView
+
 urlpatterns = [
+    path("health", HealthView.as_view()),
     path("", include("directory.urls")),
     path("", include("geocoding.urls")),
     path("", include("routing.urls")),

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from directory.views import DirectoryView
+
+urlpatterns = [path("directory.json", DirectoryView.as_view())]

@@ -1,0 +1,23 @@
+import unicodedata
+from pathlib import Path
+
+from bs4 import UnicodeDammit
+
+from directory.importing.errors import ContentError
+
+# Also the largest directory.json that the app accepts.
+MAX_FILE_BYTES = 5_000_000
+
+
+def read_text_file(path: Path) -> str:
+    """Reads Unicode with a byte order mark, UTF-8 or Windows-1252, with `\\n` line endings."""
+    if not path.is_file():
+        raise ContentError(f"{path}: No such file.")
+    size_bytes = path.stat().st_size
+    if size_bytes > MAX_FILE_BYTES:
+        raise ContentError(f"{path.name}: The file has {size_bytes} bytes; the limit is 5 MB.")
+
+    text = UnicodeDammit(path.read_bytes(), user_encodings=["utf-8", "cp1252"]).unicode_markup
+    if text is None or "\0" in text:
+        raise ContentError(f"{path.name}: Not a text file. Save a workbook as 'CSV UTF-8'.")
+    return unicodedata.normalize("NFC", text).replace("\r\n", "\n").replace("\r", "\n")

@@ -1,0 +1,61 @@
+"""Reads `<id>.es.md` and `<id>.en.md`: YAML front matter, then the Markdown body."""
+
+from functools import partial
+from pathlib import Path
+
+import frontmatter
+import yaml
+
+from directory.importing.errors import ContentError, ErrorCollector
+from directory.importing.files import read_text_file
+from directory.importing.records import ENGLISH_PATH, FieldPath, SourceRecord, format_snake_case
+from directory.serializers import Record, RightsTopicSerializer
+
+LANGUAGE_SUFFIXES = (".es.md", ".en.md")
+FIELD_NAMES_BY_KEY = {
+    format_snake_case((name,)): name for name in RightsTopicSerializer().get_fields()
+}
+
+
+def read_topics(content_directory: Path, errors: ErrorCollector) -> list[SourceRecord]:
+    topics_directory = content_directory / "topics"
+    records = []
+    for topic_id in _list_topic_ids(topics_directory, errors):
+        with errors.collect_errors():
+            spanish = _read_topic_file(topics_directory / f"{topic_id}.es.md")
+            english = _read_topic_file(topics_directory / f"{topic_id}.en.md")
+            topic = {**spanish, "id": topic_id, "translations": {"en": english}}
+            records.append(SourceRecord(topic, partial(_locate_field, topic_id)))
+    return records
+
+
+def _list_topic_ids(topics_directory: Path, errors: ErrorCollector) -> list[str]:
+    topic_ids = set()
+    for path in sorted(topics_directory.glob("[!.]*.md")):
+        if path.name.endswith(LANGUAGE_SUFFIXES):
+            topic_ids.add(path.name.rsplit(".", 2)[0])
+        else:
+            errors.add_error(path.name, "Expected the file name <id>.es.md or <id>.en.md.")
+    if not topic_ids:
+        errors.add_error(str(topics_directory), "No topic files.")
+    return sorted(topic_ids)
+
+
+def _read_topic_file(path: Path) -> Record:
+    try:
+        metadata, body = frontmatter.parse(read_text_file(path))
+    except (yaml.YAMLError, ValueError) as error:
+        reason = " ".join(str(error).split())
+        raise ContentError(f"{path.name}: Invalid front matter: {reason}") from error
+
+    topic = {name: metadata[key] for key, name in FIELD_NAMES_BY_KEY.items() if key in metadata}
+    # YAML reads an unquoted 2026-10-01 as a date.
+    if topic.get("sourcesDate"):
+        topic["sourcesDate"] = str(topic["sourcesDate"])
+    return {**topic, "body": body}
+
+
+def _locate_field(topic_id: str, path: FieldPath) -> str:
+    if path[:2] == ENGLISH_PATH:
+        return f"{topic_id}.en.md, {format_snake_case(path[2:])}"
+    return f"{topic_id}.es.md, {format_snake_case(path)}"

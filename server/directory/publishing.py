@@ -1,0 +1,73 @@
+"""Writes and reads the published directory."""
+
+import gzip
+import json
+from datetime import datetime, timedelta
+from functools import lru_cache
+
+from django.db import transaction
+from django.utils import timezone
+
+from directory.changes import Changes, compare_directories
+from directory.document import DirectoryContent, compute_version, render_directory
+from directory.models import Publication
+
+MAX_REMOVED_FRACTION = 1 / 5
+
+
+class ExcessiveRemovalError(Exception):
+    pass
+
+
+@transaction.atomic
+def publish_directory(content: DirectoryContent, *, allow_removals: bool = False) -> Changes:
+    """Publishes `content`. Unchanged content keeps its `updatedAt`."""
+    previous = Publication.objects.select_for_update().first()
+    updated_at = _get_next_update_time(previous)
+    body = render_directory(content, updated_at)
+    changes = compare_with_publication(previous, body)
+    if not allow_removals:
+        _check_removals(changes)
+
+    version = compute_version(content)
+    if previous is None or previous.version != version:
+        Publication(
+            id=Publication.SINGLETON_ID,
+            version=version,
+            updated_at=updated_at,
+            body=body,
+            gzip_body=gzip.compress(body, mtime=0),
+        ).save()
+    return changes
+
+
+def compare_with_publication(publication: Publication | None, body: bytes) -> Changes:
+    previous_directory = json.loads(bytes(publication.body)) if publication else {}
+    return compare_directories(previous_directory, json.loads(body))
+
+
+def get_publication() -> Publication | None:
+    """Returns the current row. Its bodies are read once per publication and process."""
+    cache_key = Publication.objects.values_list("version", "updated_at").first()
+    return _load_publication(cache_key) if cache_key else None
+
+
+@lru_cache(maxsize=1)
+def _load_publication(cache_key: tuple[str, datetime]) -> Publication:
+    return Publication.objects.get()
+
+
+def _get_next_update_time(previous: Publication | None) -> datetime:
+    """Phones keep the copy with the later `updatedAt`, so it increases even if the clock lags."""
+    now = timezone.now().replace(microsecond=0)
+    return max(now, previous.updated_at + timedelta(seconds=1)) if previous else now
+
+
+def _check_removals(changes: Changes) -> None:
+    institutions = changes["institutions"]
+    removed_count = len(institutions.removed_ids)
+    if removed_count > institutions.previous_count * MAX_REMOVED_FRACTION:
+        raise ExcessiveRemovalError(
+            f"The import removes {removed_count} of {institutions.previous_count} institutions, "
+            "over a fifth. Pass --allow-removals if that is intended."
+        )
