@@ -1,5 +1,6 @@
 """An equirectangular projection in metres. Its scale error within Bogotá is under 0.1%."""
 
+import math
 from typing import NamedTuple
 
 ORIGIN_LAT = 4.65
@@ -19,6 +20,12 @@ class Position(NamedTuple):
     @property
     def lon(self) -> float:
         return round(ORIGIN_LON + self.x_m / METRES_PER_DEGREE_LON, 6)
+
+    def translate(self, heading: float, distance_m: float) -> "Position":
+        """`heading` is in radians anticlockwise from east."""
+        return Position(
+            self.x_m + math.cos(heading) * distance_m, self.y_m + math.sin(heading) * distance_m
+        )
 
 
 def project_coordinate(lat: float, lon: float) -> Position:

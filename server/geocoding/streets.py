@@ -1,5 +1,6 @@
 """Bogotá's street numbering."""
 
+import math
 from dataclasses import dataclass
 from enum import Enum
 
@@ -74,6 +75,16 @@ class Street:
         if not self.is_negative:
             return ""
         return " Sur" if self.axis is Axis.CALLE else " Este"
+
+
+def get_grid_coordinate(ordinal: int) -> float:
+    """Converts a signed ordinal to a value for interpolation: 12A -> 12.33, 12B -> 12.5.
+
+    Most numbers have few letters, so the first letters take most of the interval.
+    """
+    value, suffix = divmod(abs(ordinal), ORDINALS_PER_NUMBER)
+    letter_count = suffix / ORDINALS_PER_LETTER
+    return math.copysign(value + letter_count / (letter_count + 2), ordinal)
 
 
 def _get_letter_index(letter: str) -> int:

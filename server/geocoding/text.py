@@ -23,7 +23,8 @@ _SPELLED_NUMBER = re.compile(
     rf"\b(?:ciento )?(?:(?:{'|'.join(_TENS)}) y )?(?:{'|'.join(_NUMBER_WORDS)})\b"
 )
 
-ARTICLES = frozenset({"de", "del", "el", "la", "las", "los"})
+_LEADING_FILLER = re.compile(r"^(yo )?(vivo |estoy |queda )?(en|por|sobre|(cerca|frente)( al?)?) ")
+_ARTICLES = frozenset({"de", "del", "el", "la", "las", "los"})
 _WORD_EQUIVALENTS = {
     "i": "1",
     "ii": "2",
@@ -31,6 +32,11 @@ _WORD_EQUIVALENTS = {
     "iv": "4",
     "vi": "6",
     "av": "avenida",
+    "cl": "calle",
+    "cll": "calle",
+    "cra": "carrera",
+    "kr": "carrera",
+    "tv": "transversal",
     "cd": "ciudad",
     "sn": "san",
     "sta": "santa",
@@ -65,6 +71,11 @@ def replace_number_words(text: str) -> str:
     )
 
 
+def remove_leading_filler(text: str) -> str:
+    """Removes an opening such as "vivo en" or "cerca al" from folded `text`."""
+    return _LEADING_FILLER.sub("", text)
+
+
 def split_words(text: str) -> list[str]:
     return re.findall(r"[a-z]+|[0-9]+", fold_text(text))
 
@@ -72,7 +83,7 @@ def split_words(text: str) -> list[str]:
 def build_search_key(name: str) -> str:
     """Returns a key that ignores case, accents, articles and spellings that sound alike."""
     words = replace_number_words(" ".join(split_words(name))).split()
-    key = " ".join(_WORD_EQUIVALENTS.get(word, word) for word in words if word not in ARTICLES)
+    key = " ".join(_WORD_EQUIVALENTS.get(word, word) for word in words if word not in _ARTICLES)
     for pattern, replacement in _PHONETIC_RULES:
         key = pattern.sub(replacement, key)
     return " ".join(key.split())

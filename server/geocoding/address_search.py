@@ -1,0 +1,93 @@
+"""Ranks the locations that a parsed address may mean, by their total penalty."""
+
+import math
+from dataclasses import dataclass
+
+from shapely import Point
+
+from geocoding.address_parser import ParsedAddress
+from geocoding.area_hints import find_hinted_positions
+from geocoding.interpretations import (
+    OMITTED_SOUTH_PENALTY_M,
+    Interpretation,
+    generate_interpretations,
+)
+from geocoding.locator import AddressLocation, estimate_address, locate_address
+from geocoding.projection import Position
+from geocoding.results import GeocodeMatch
+
+MAX_AVENUE_DISTANCE_M = 300
+HINT_RADIUS_M = 1500
+# Exceeds the margin plus an omitted Sur, so that a barrio's name settles that ambiguity.
+OUTSIDE_HINT_PENALTY_M = 500
+# Admits a mapped intersection in the south as an alternative to its twin in the north.
+ALTERNATIVE_MARGIN_M = OMITTED_SOUTH_PENALTY_M + 15
+
+
+@dataclass(frozen=True)
+class _Candidate:
+    match: GeocodeMatch
+    penalty_m: float
+
+
+def search_address(parses: list[ParsedAddress]) -> list[GeocodeMatch]:
+    """Returns the plausible matches for one text's non-empty `parses`, the likeliest first."""
+    hinted_positions = find_hinted_positions(parses[0])
+    interpretations = [item for parsed in parses for item in generate_interpretations(parsed)]
+    candidates = _find_candidates(interpretations, hinted_positions)
+    candidates.sort(key=lambda candidate: candidate.penalty_m)
+    return [
+        candidate.match
+        for candidate in candidates
+        if candidate.penalty_m <= candidates[0].penalty_m + ALTERNATIVE_MARGIN_M
+    ]
+
+
+def _find_candidates(
+    interpretations: list[Interpretation], hinted_positions: list[Position]
+) -> list[_Candidate]:
+    candidates: list[_Candidate] = []
+    unmapped_interpretations = []
+    for interpretation in interpretations:
+        mapped_candidates = [
+            _build_candidate(interpretation, location, hinted_positions)
+            for location in locate_address(interpretation.address)
+            if _is_on_named_avenues(interpretation, location)
+        ]
+        candidates += mapped_candidates
+        if not mapped_candidates:
+            unmapped_interpretations.append(interpretation)
+
+    for interpretation in sorted(unmapped_interpretations, key=lambda item: item.penalty_m):
+        # An estimate is slow, and worth reporting only if it can be the best match.
+        if any(item.penalty_m <= interpretation.penalty_m + 30 for item in candidates):
+            break
+        location = estimate_address(interpretation.address)
+        if location and _is_on_named_avenues(interpretation, location):
+            candidates.append(_build_candidate(interpretation, location, hinted_positions))
+    return candidates
+
+
+def _is_on_named_avenues(interpretation: Interpretation, location: AddressLocation) -> bool:
+    return _measure_avenue_distance_m(interpretation, location) <= MAX_AVENUE_DISTANCE_M
+
+
+def _measure_avenue_distance_m(interpretation: Interpretation, location: AddressLocation) -> float:
+    return sum(extent.distance(Point(location.position)) for extent in interpretation.extents)
+
+
+def _build_candidate(
+    interpretation: Interpretation, location: AddressLocation, hinted_positions: list[Position]
+) -> _Candidate:
+    position = location.position
+    hint_distance_m = min((math.dist(position, hint) for hint in hinted_positions), default=0)
+    penalty_m = (
+        interpretation.penalty_m
+        + location.penalty_m
+        + _measure_avenue_distance_m(interpretation, location)
+        + (OUTSIDE_HINT_PENALTY_M if hint_distance_m > HINT_RADIUS_M else 0)
+    )
+    label = str(interpretation.address)
+    return _Candidate(
+        GeocodeMatch(position.lat, position.lon, label, location.precision), penalty_m
+    )

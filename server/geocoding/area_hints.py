@@ -1,0 +1,37 @@
+"""Reads the barrio or localidad typed before or after a grid address."""
+
+import re
+
+from geocoding.address_parser import ParsedAddress
+from geocoding.models import Area, AreaKind
+from geocoding.place_search import find_areas
+from geocoding.projection import Position, project_coordinate
+
+# Splits "apto 301 barrio kennedy" into the phrases that may be an area's name.
+_PHRASE_SEPARATOR = re.compile(
+    r"\d+|#|\b(?:barrio|apto|apt|apartamento|casa(?= \d)|piso|interior|int|torre|bloque|local"
+    r"|oficina|consultorio)\b"
+)
+MIN_PHRASE_LENGTH = 4
+MAX_PHRASE_COUNT = 3
+
+
+def find_hinted_positions(parsed: ParsedAddress) -> list[Position]:
+    """Returns the points of the areas named around `parsed`; a localidad gives all its barrios."""
+    phrases = [
+        phrase
+        for text in (parsed.trailing_text, parsed.leading_text)
+        for phrase in _PHRASE_SEPARATOR.split(text)
+        if len(phrase.strip()) >= MIN_PHRASE_LENGTH
+    ]
+    areas = [
+        match.feature
+        for phrase in phrases[:MAX_PHRASE_COUNT]
+        for match in find_areas(phrase)
+        if not match.is_partial
+    ]
+    localities = [area.locality for area in areas if area.kind == AreaKind.LOCALITY]
+    coordinates = [(area.lat, area.lon) for area in areas]
+    if localities:
+        coordinates += Area.objects.filter(locality__in=localities).values_list("lat", "lon")
+    return [project_coordinate(lat, lon) for lat, lon in coordinates]

@@ -1,0 +1,123 @@
+"""Estimates where two streets would cross when the map has no such intersection."""
+
+import math
+from dataclasses import dataclass
+
+import numpy as np
+
+from geocoding.corners import Corner, fetch_corners
+from geocoding.projection import Position
+from geocoding.streets import Street, get_grid_coordinate
+
+# In street numbers. The wider search serves the parks, hills and edges of the city.
+SEARCH_RADII = (3, 10)
+ACCEPTABLE_UNCERTAINTY_M = 150
+MAX_UNCERTAINTY_M = 450
+# Expected error for each metre between an estimate and the corners that support it.
+UNCERTAINTY_PER_METRE = 0.25
+# Streets that meet at under 30° give an unstable crossing.
+MIN_CROSSING_SINE = 0.5
+FIT_CORNER_COUNT = 16
+
+
+@dataclass(frozen=True)
+class CornerEstimate:
+    position: Position
+    main_heading: float
+    uncertainty_m: float
+
+
+@dataclass(frozen=True)
+class _Neighbor:
+    """A mapped corner, with its offsets in street numbers from the corner to estimate."""
+
+    corner: Corner
+    main_offset: float
+    cross_offset: float
+
+    @property
+    def grid_distance(self) -> float:
+        return math.hypot(self.main_offset, self.cross_offset)
+
+
+def estimate_corner(main: Street, cross: Street) -> CornerEstimate | None:
+    """Returns the least uncertain estimate, or None if no mapped corner is near enough."""
+    best = None
+    for radius in SEARCH_RADII:
+        neighbors = _fetch_neighbors(main, cross, radius)
+        on_main = [neighbor for neighbor in neighbors if neighbor.main_offset == 0]
+        on_main = [n for n in on_main if n.corner.main_is_oblique == main.is_oblique] or on_main
+        on_cross = [neighbor for neighbor in neighbors if neighbor.cross_offset == 0]
+        estimates = [
+            _extend_streets(on_main, on_cross),
+            _interpolate_along_street(on_main),
+            _interpolate_along_street(on_cross),
+            _fit_local_grid(neighbors[:FIT_CORNER_COUNT]),
+        ]
+        best = min(filter(None, estimates), key=lambda item: item.uncertainty_m, default=None)
+        if best and best.uncertainty_m <= ACCEPTABLE_UNCERTAINTY_M:
+            break
+    return best if best and best.uncertainty_m <= MAX_UNCERTAINTY_M else None
+
+
+def _fetch_neighbors(main: Street, cross: Street, radius: int) -> list[_Neighbor]:
+    """Returns the corners within `radius` street numbers, the nearest first."""
+    main_coordinate = get_grid_coordinate(main.ordinal)
+    cross_coordinate = get_grid_coordinate(cross.ordinal)
+    neighbors = (
+        _Neighbor(
+            corner,
+            main_offset=get_grid_coordinate(corner.main_ordinal) - main_coordinate,
+            cross_offset=get_grid_coordinate(corner.cross_ordinal) - cross_coordinate,
+        )
+        for corner in fetch_corners(main, cross, radius)
+    )
+    return sorted(neighbors, key=lambda neighbor: neighbor.grid_distance)
+
+
+def _extend_streets(on_main: list[_Neighbor], on_cross: list[_Neighbor]) -> CornerEstimate | None:
+    """Extends each street in a straight line from its nearest corner until the two cross."""
+    if not on_main or not on_cross:
+        return None
+    main, cross = on_main[0].corner, on_cross[0].corner
+    sine = math.sin(cross.cross_heading - main.main_heading)
+    if abs(sine) < MIN_CROSSING_SINE:
+        return None
+    dx, dy = cross.x_m - main.x_m, cross.y_m - main.y_m
+    advance_m = (dx * math.sin(cross.cross_heading) - dy * math.cos(cross.cross_heading)) / sine
+    position = main.position.translate(main.main_heading, advance_m)
+    extension_m = abs(advance_m) + math.dist(position, cross.position)
+    return CornerEstimate(position, main.main_heading, extension_m * UNCERTAINTY_PER_METRE)
+
+
+def _interpolate_along_street(on_street: list[_Neighbor]) -> CornerEstimate | None:
+    """Interpolates between one street's nearest corner on each side."""
+    before = next((n for n in on_street if n.main_offset + n.cross_offset < 0), None)
+    after = next((n for n in on_street if n.main_offset + n.cross_offset > 0), None)
+    if not before or not after:
+        return None
+    fraction = before.grid_distance / (before.grid_distance + after.grid_distance)
+    start, end = before.corner.position, after.corner.position
+    position = Position(
+        start.x_m + (end.x_m - start.x_m) * fraction, start.y_m + (end.y_m - start.y_m) * fraction
+    )
+    uncertainty_m = math.dist(start, end) * UNCERTAINTY_PER_METRE
+    return CornerEstimate(position, on_street[0].corner.main_heading, uncertainty_m)
+
+
+def _fit_local_grid(neighbors: list[_Neighbor]) -> CornerEstimate | None:
+    """Fits an affine map from street numbers to positions, by weighted least squares."""
+    if not neighbors:
+        return None
+    offsets = np.array([(1, n.main_offset, n.cross_offset) for n in neighbors])
+    positions = np.array([neighbor.corner.position for neighbor in neighbors])
+    weights = np.array([[1 / (neighbor.grid_distance + 0.2)] for neighbor in neighbors])
+    coefficients, _, rank, _ = np.linalg.lstsq(offsets * weights, positions * weights)
+    if rank < offsets.shape[1]:
+        return None
+    position = Position(*coefficients[0].tolist())
+    residual_m = float(np.linalg.norm(offsets @ coefficients - positions, axis=1).mean())
+    nearest = neighbors[0].corner
+    # Neither street supports this estimate, so the distance counts for both.
+    uncertainty_m = residual_m + 2 * math.dist(position, nearest.position) * UNCERTAINTY_PER_METRE
+    return CornerEstimate(position, nearest.main_heading, uncertainty_m)
