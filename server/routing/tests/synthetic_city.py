@@ -7,7 +7,7 @@ import csv
 import io
 import zipfile
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 import osmium
@@ -142,8 +142,8 @@ MINUTES_BETWEEN_STOPS = 5
 
 def create_gtfs_tables(end_date=None):
     """Returns rows by file name. Buses leave every 10 min, 05:00-22:00, daily until `end_date`."""
-    start_date = date.today() - timedelta(days=365)
-    end_date = end_date or date.today() + timedelta(days=365)
+    start_date = datetime.now(UTC) - timedelta(days=365)
+    end_date = end_date or datetime.now(UTC) + timedelta(days=365)
     return {
         "agency.txt": [
             ["agency_id", "agency_name", "agency_url", "agency_timezone"],

@@ -1,0 +1,75 @@
+"""Valhalla, running inside the worker process."""
+
+import copy
+import functools
+import threading
+from datetime import datetime
+from pathlib import Path
+from typing import Any
+
+import valhalla
+
+from routing.region import Coordinate
+from routing.route_types import Mode
+
+# An object of Valhalla's configuration or route API.
+type EngineJson = dict[str, Any]
+
+# Valhalla's default would start a route on a street up to 35 km away.
+MAX_SNAP_DISTANCE_M = 500
+COSTING_BY_MODE = {"walk": "pedestrian", "drive": "auto", "transit": "multimodal"}
+DATE_TIME_DEPART_AT = 1
+DATE_TIME_INVARIANT = 3
+# Unconnected regions, no street near a location, too far from transit, unreachable, no path.
+NO_ROUTE_ERROR_CODES = {170, 171, 440, 441, 442}
+
+# An Actor is not thread-safe, and it releases the GIL.
+_actor_lock = threading.Lock()
+
+
+def create_engine_config(archive_path: Path) -> EngineJson:
+    # `get_config` returns nested dictionaries that every caller shares.
+    config: EngineJson = copy.deepcopy(valhalla.get_config(tile_extract="", tile_dir=""))
+    config["mjolnir"]["tile_extract"] = str(archive_path)
+    # Valhalla's log messages quote coordinates.
+    config["logging"] = {"type": ""}
+    return config
+
+
+def create_engine_request(
+    origin: Coordinate, destination: Coordinate, mode: Mode, departure_time: datetime
+) -> EngineJson:
+    return {
+        "locations": [
+            {"lat": lat, "lon": lon, "search_cutoff": MAX_SNAP_DISTANCE_M}
+            for lat, lon in (origin, destination)
+        ],
+        "costing": COSTING_BY_MODE[mode],
+        "costing_options": {"pedestrian": {"use_lit": 1}},
+        # On streets, the time selects conditional closures such as the Sunday Ciclovía; an
+        # invariant time keeps the faster, bidirectional search.
+        "date_time": {
+            "type": DATE_TIME_DEPART_AT if mode == "transit" else DATE_TIME_INVARIANT,
+            "value": f"{departure_time:%Y-%m-%dT%H:%M}",
+        },
+        "directions_type": "maneuvers",
+    }
+
+
+def find_leg(archive_path: Path, request: EngineJson) -> EngineJson | None:
+    """Returns the only leg of the route, or None when no route exists."""
+    try:
+        with _actor_lock:
+            response = load_actor(archive_path).route(request)
+    except valhalla.ValhallaError as error:
+        if error.code in NO_ROUTE_ERROR_CODES:
+            return None
+        raise
+    leg: EngineJson = response["trip"]["legs"][0]
+    return leg
+
+
+@functools.lru_cache(maxsize=1)
+def load_actor(archive_path: Path) -> valhalla.Actor:
+    """A new build has a new `archive_path`, so it replaces the cached actor."""
+    return valhalla.Actor(create_engine_config(archive_path))

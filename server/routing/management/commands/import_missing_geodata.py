@@ -1,0 +1,37 @@
+import os
+from pathlib import Path
+from typing import Any
+
+from django.core.management import call_command
+from django.core.management.base import BaseCommand
+
+from geocoding.status import get_geocoder_status
+from routing.importing.errors import ImportInProgressError
+from routing.status import get_routing_status
+
+
+class Command(BaseCommand):
+    help = (
+        "Runs import_geodata on the .osm.pbf and .zip files in GEODATA_DIRECTORY, "
+        "unless addresses and all routing modes are already in service. Downloads nothing."
+    )
+
+    def handle(self, *args: Any, **options: Any) -> str | None:
+        if get_geocoder_status().addresses_ready and get_routing_status().transit_ready:
+            return "Geodata is already imported."
+        if not os.environ.get("GEODATA_DIRECTORY"):
+            return "Geodata import skipped: GEODATA_DIRECTORY is not set."
+
+        directory = Path(os.environ["GEODATA_DIRECTORY"]).expanduser().absolute()
+        osm_paths = list(directory.glob("*.osm.pbf"))
+        gtfs_paths = list(directory.glob("*.zip"))
+        if len(osm_paths) != 1 or len(gtfs_paths) != 1:
+            return f"Geodata import skipped: {directory} must hold one .osm.pbf and one .zip file."
+
+        try:
+            call_command(
+                "import_geodata", osm=str(osm_paths[0]), gtfs=str(gtfs_paths[0]), stdout=self.stdout
+            )
+        except ImportInProgressError:
+            return "Geodata import skipped: another import is running."
+        return None
