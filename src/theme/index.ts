@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './makeStyles';
+export * from './metrics';
+export * from './typography';
