@@ -1,0 +1,7 @@
+import type { HttpClient } from './httpClient';
+
+export type GeoService = Record<string, never>;
+
+export function createGeoService(httpClient: HttpClient): GeoService {
+  return {};
+}

@@ -1,0 +1,2 @@
+export type AssessmentSetting = 'public' | 'private';
+export type Assessment = { id: string };

@@ -1,0 +1,1 @@
+export type Coordinates = { lat: number; lon: number };

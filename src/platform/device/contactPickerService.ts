@@ -1,0 +1,5 @@
+import type { ContactPickerService } from '../contactPickerService';
+
+export const contactPicker: ContactPickerService = {
+  pickContact: async () => ({ kind: 'cancelled' }),
+};

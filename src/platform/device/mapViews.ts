@@ -1,0 +1,3 @@
+import type { MapViews } from '../mapViews';
+
+export const mapViews: MapViews = {};

@@ -1,0 +1,64 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { shouldLockAfterBackground } from '../domain/backgroundLock';
+import { hasPin } from '../domain/settings';
+import type { LifecycleState } from '../platform/services';
+import type { StorageStatus } from '../storage/encryptedStorage';
+import type { SettingsStore } from './settingsStore';
+
+export type SessionState = {
+  storageStatus: StorageStatus | 'loading';
+  lifecycleState: LifecycleState;
+  isConnected: boolean;
+  isLocked: boolean;
+  /** True from a Quick Exit until a long press on the blank screen or a return from background. */
+  isExited: boolean;
+};
+
+export type SessionStore = StoreApi<SessionState> & {
+  setLifecycleState(lifecycleState: LifecycleState): void;
+  lockIfPinSet(): void;
+  unlock(): void;
+  endQuickExit(): void;
+};
+
+export function createSessionStore(
+  settings: SettingsStore,
+  initialLifecycleState: LifecycleState,
+): SessionStore {
+  const store = createStore<SessionState>(() => ({
+    storageStatus: 'loading',
+    lifecycleState: initialLifecycleState,
+    isConnected: true,
+    isLocked: false,
+    isExited: false,
+  }));
+  // Timers stop in the background, so the duration comes from timestamps.
+  let backgroundedAtMs: number | null = null;
+
+  function lockIfPinSet(): void {
+    if (hasPin(settings.getState().data)) store.setState({ isLocked: true });
+  }
+
+  function endQuickExit(): void {
+    store.setState({ isExited: false });
+  }
+
+  function setLifecycleState(lifecycleState: LifecycleState): void {
+    if (lifecycleState === 'background') backgroundedAtMs ??= Date.now();
+    if (lifecycleState === 'active' && backgroundedAtMs !== null) {
+      if (shouldLockAfterBackground(Date.now() - backgroundedAtMs)) lockIfPinSet();
+      backgroundedAtMs = null;
+      endQuickExit();
+    }
+    store.setState({ lifecycleState });
+  }
+
+  return {
+    ...store,
+    setLifecycleState,
+    lockIfPinSet,
+    endQuickExit,
+    unlock: () => store.setState({ isLocked: false }),
+  };
+}

@@ -1,0 +1,12 @@
+import type { Services } from '../platform/services';
+import type { EncryptedStorage } from '../storage/encryptedStorage';
+import type { SessionStore } from './sessionStore';
+import type { SettingsStore } from './settingsStore';
+
+/** What each feature's store is created from. */
+export type StoreDependencies = {
+  services: Services;
+  storage: EncryptedStorage;
+  settings: SettingsStore;
+  session: SessionStore;
+};
