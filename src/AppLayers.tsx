@@ -1,0 +1,75 @@
+import { StatusBar } from 'expo-status-bar';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
+
+import { CallSheet } from './components/call/CallSheet';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { AppSwitcherCover, QuickExitCover } from './components/overlay/BlankCover';
+import { Layer } from './components/overlay/Layer';
+import { ModalHost } from './components/overlay/ModalHost';
+import { QuickExitButton } from './components/overlay/QuickExitButton';
+import { Toast } from './components/overlay/Toast';
+import { useSession, useSettings } from './hooks/useAppContext';
+import { StackNavigator } from './navigation/StackNavigator';
+import { LockScreen } from './screens/LockScreen';
+import { OnboardingScreen } from './screens/OnboardingScreen';
+import { SplashScreen } from './screens/SplashScreen';
+import { StorageErrorScreen } from './screens/StorageErrorScreen';
+import { UnexpectedErrorScreen } from './screens/UnexpectedErrorScreen';
+import { useIsDarkMode } from './theme';
+
+function ScreenHost({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ErrorBoundary renderFallback={(onRetry) => <UnexpectedErrorScreen onRetry={onRetry} />}>
+      <ModalHost>{children}</ModalHost>
+    </ErrorBoundary>
+  );
+}
+
+const MainContent = memo(function MainContent(): ReactNode {
+  const storageStatus = useSession((session) => session.storageStatus);
+  const onboardingDone = useSettings((settings) => settings.onboardingDone);
+  if (storageStatus === 'loading') return <SplashScreen />;
+  if (storageStatus !== 'ready') return <StorageErrorScreen status={storageStatus} />;
+  return onboardingDone ? <StackNavigator /> : <OnboardingScreen />;
+});
+
+/** From back to front: the screens, the lock, the call sheet, Quick Exit, the blank covers. */
+export function AppLayers(): ReactNode {
+  const { storageStatus, lifecycleState, isLocked, isExited } = useSession((session) => session);
+  const onboardingDone = useSettings((settings) => settings.onboardingDone);
+  const isDarkMode = useIsDarkMode();
+  const isActive = lifecycleState === 'active';
+  const isOnboarding = storageStatus === 'ready' && !onboardingDone;
+  const hasGradientHeader = !isExited && (isLocked || isOnboarding || storageStatus === 'loading');
+
+  return (
+    <>
+      <StatusBar style={hasGradientHeader || isDarkMode ? 'light' : 'dark'} />
+      {/* Unmounting the screens discards the navigation stack and everything unsaved. */}
+      {isExited ? (
+        <QuickExitCover />
+      ) : (
+        <Layer isCovered={!isActive}>
+          <ModalHost>
+            <Layer isCovered={isLocked}>
+              <ScreenHost>
+                <MainContent />
+              </ScreenHost>
+              <Toast />
+            </Layer>
+            {isLocked && (
+              <Layer isCovered={false}>
+                <ScreenHost>
+                  <LockScreen />
+                </ScreenHost>
+              </Layer>
+            )}
+            <CallSheet />
+          </ModalHost>
+          <QuickExitButton isOnGradient={hasGradientHeader} />
+        </Layer>
+      )}
+      {!isActive && !isExited && <AppSwitcherCover />}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { sizes, spacing, useColors, type ColorName } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type VariantColors = { content: ColorName; fill?: ColorName; border?: ColorName };
+
+const VARIANTS = {
+  primary: { content: 'onPrimary', fill: 'primary' },
+  outlined: { content: 'primary', fill: 'surface', border: 'primary' },
+  tonal: { content: 'primary', fill: 'primaryContainer' },
+  text: { content: 'primary' },
+  danger: { content: 'onBrand', fill: 'emergency' },
+  dangerText: { content: 'danger' },
+} satisfies Record<string, VariantColors>;
+
+const DISABLED_COLORS: VariantColors = { content: 'textMuted', fill: 'neutralContainer' };
+
+export type ButtonProps = {
+  label: string;
+  onPress(): void;
+  onLongPress?(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  accessibilityLabel?: string;
+  accessibilityHint?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  onLongPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  accessibilityLabel = label,
+  accessibilityHint,
+  style,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { content, fill, border }: VariantColors = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      disabled={isDisabled || isBusy}
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      accessibilityHint={accessibilityHint}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        border && { borderWidth: 1.5, borderColor: colors[border] },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
+      <AppText variant="bodyStrong" color={content} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: sizes.button / 2,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, toneColors, useColors, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+type Props = { label: string; tone?: Tone; icon?: IconName };
+
+export function Tag({ label, tone = 'primary', icon }: Props): ReactNode {
+  const { foreground, container } = toneColors[tone];
+  return (
+    <View style={[styles.tag, { backgroundColor: useColors()[container] }]}>
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <AppText variant="tag" color={foreground} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function TagRow({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, toneColors, useColors, type Tone } from '../../theme';
+import { AppText } from '../AppText';
+
+const MAX_SHORT_NUMBER_LENGTH = 6;
+
+export function LargePhoneNumber({ phone, tone }: { phone: string; tone: Tone }): ReactNode {
+  const { foreground, container } = toneColors[tone];
+  const variant = phone.length > MAX_SHORT_NUMBER_LENGTH ? 'displaySmall' : 'display';
+  return (
+    <View style={[styles.container, { backgroundColor: useColors()[container] }]}>
+      <AppText variant={variant} color={foreground} isCentered>
+        {phone}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.md, borderRadius: radii.card },
+});

@@ -1,0 +1,78 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, radii, sizes, spacing } from '../../theme';
+import { Backdrop } from './Backdrop';
+import { Modal } from './ModalHost';
+import { ModalTitle } from './ModalTitle';
+
+type Props = PropsWithChildren<{ title: string; onDismiss(): void }>;
+
+const ANIMATION_CONFIG = { duration: 160 };
+const HANDLE_AREA_HEIGHT = spacing.xs + 2 * spacing.md;
+
+function SheetHandle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+/** Open while it is rendered. Its children include a button that closes it. */
+export function Sheet({ title, onDismiss, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - sizes.header - HANDLE_AREA_HEIGHT;
+  return (
+    <Modal onDismiss={onDismiss}>
+      <Backdrop onPress={onDismiss} />
+      <BottomSheet
+        // By default the sheet and its background are single elements labelled in English.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        animationConfigs={ANIMATION_CONFIG}
+        // Only the handle drags, so an unsteady tap on Call is never taken for a swipe.
+        enableContentPanningGesture={false}
+        enablePanDownToClose
+        enableOverDrag={false}
+        onClose={onDismiss}
+        style={styles.sheet}
+      >
+        <BottomSheetView>
+          <View role="dialog" aria-label={title} onAccessibilityEscape={onDismiss}>
+            <ScrollView
+              style={{ maxHeight }}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.md },
+              ]}
+            >
+              <ModalTitle title={title} isCentered />
+              {children}
+            </ScrollView>
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sheet: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  handle: {
+    width: 40,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+}));

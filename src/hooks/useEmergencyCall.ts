@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDiscreetMode, useServices, useSettings, useStores } from './useAppContext';
+
+type EmergencyCall = {
+  emergencyNumber: string;
+  /** Neutral in discreet mode. */
+  label: string;
+  hint: string;
+  /** For a tap. */
+  openConfirmSheet(): void;
+  /** For a long press. */
+  dialImmediately(): void;
+};
+
+export function useEmergencyCall(): EmergencyCall {
+  const { t } = useTranslation();
+  const { call } = useStores();
+  const services = useServices();
+  const isDiscreet = useDiscreetMode();
+  const emergencyNumber = useSettings((settings) => settings.emergencyNumber);
+
+  return {
+    emergencyNumber,
+    label: isDiscreet ? t('actions.call') : t('call.buttonLabel', { phone: emergencyNumber }),
+    hint: t('call.longPressHint'),
+    openConfirmSheet: call.openConfirmSheet,
+    dialImmediately() {
+      call.dialPhone(emergencyNumber);
+      services.playHapticImpact();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { findHelp as spanish } from '../es/findHelp';
+
+export const findHelp: typeof spanish = {};

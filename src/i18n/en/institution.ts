@@ -1,0 +1,3 @@
+import type { institution as spanish } from '../es/institution';
+
+export const institution: typeof spanish = {};

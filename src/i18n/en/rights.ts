@@ -1,0 +1,3 @@
+import type { rights as spanish } from '../es/rights';
+
+export const rights: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { safetyPlan as spanish } from '../es/safetyPlan';
+
+export const safetyPlan: typeof spanish = {};

@@ -1,0 +1,16 @@
+export { alert } from './alert';
+export { assessment } from './assessment';
+export { common } from './common';
+export { contacts } from './contacts';
+export { directory } from './directory';
+export { findHelp } from './findHelp';
+export { home } from './home';
+export { institution } from './institution';
+export { lock } from './lock';
+export { onboarding } from './onboarding';
+export { privacy } from './privacy';
+export { questions } from './questions';
+export { result } from './result';
+export { rights } from './rights';
+export { safetyPlan } from './safetyPlan';
+export { settings } from './settings';

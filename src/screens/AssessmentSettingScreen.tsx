@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../components/Screen';
+
+export function AssessmentSettingScreen(): ReactNode {
+  return <Screen title="AssessmentSetting">{null}</Screen>;
+}

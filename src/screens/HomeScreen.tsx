@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { BrandMark } from '../components/artwork/BrandMark';
+import { OutdatedDirectoryNotice } from '../components/directory/OutdatedDirectoryNotice';
+import { HeroCard } from '../components/HeroCard';
+import { AlertCard } from '../components/home/AlertCard';
+import { EmergencyCallCard } from '../components/home/EmergencyCallCard';
+import { FeatureTiles } from '../components/home/FeatureTiles';
+import { IconButton } from '../components/IconButton';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { Screen } from '../components/Screen';
+import { getDayPeriod } from '../domain/dayPeriod';
+import { useStores } from '../hooks/useAppContext';
+import { useAppName } from '../hooks/useAppName';
+import { useCurrentTimeMs } from '../hooks/useCurrentTime';
+import { useHomeText } from '../hooks/useHomeText';
+
+const GREETING_REFRESH_INTERVAL_MS = 10 * 60_000;
+/** Below this height, at the default font size, the greeting would push Alert off the screen. */
+const MIN_HEIGHT_FOR_GREETING = 560;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation(['common', 'home']);
+  const translateHomeText = useHomeText();
+  const navigation = useNavigation();
+  const contactCount = useStore(useStores().contacts, (state) => state.data.length);
+  const dayPeriod = getDayPeriod(useCurrentTimeMs(GREETING_REFRESH_INTERVAL_MS));
+  const { fontScale } = useWindowDimensions();
+  const showsGreeting = useSafeAreaFrame().height / fontScale >= MIN_HEIGHT_FOR_GREETING;
+
+  return (
+    <Screen
+      title={useAppName()}
+      headerLeading={<BrandMark size={36} />}
+      headerAction={
+        <IconButton
+          icon="settings-outline"
+          label={t('features.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      {showsGreeting && (
+        <HeroCard title={t(`home:greeting.${dayPeriod}`)} message={translateHomeText('tagline')} />
+      )}
+      <EmergencyCallCard />
+      <AlertCard contactCount={contactCount} />
+      <FeatureTiles contactCount={contactCount} />
+      <ListGroup>
+        <ListRow
+          icon="chatbubbles-outline"
+          title={translateHomeText('helplines.title')}
+          description={translateHomeText('helplines.description')}
+          onPress={() => navigation.navigate('Helplines')}
+        />
+      </ListGroup>
+      <OutdatedDirectoryNotice />
+    </Screen>
+  );
+}

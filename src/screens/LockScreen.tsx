@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../components/Screen';
+
+export function LockScreen(): ReactNode {
+  return <Screen title="Lock">{null}</Screen>;
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components/Button';
+import { DeleteAllDataDialog } from '../components/DeleteAllDataDialog';
+import { EmptyState } from '../components/EmptyState';
+import { StartupLayout } from '../components/startup/StartupLayout';
+import { useStores } from '../hooks/useAppContext';
+
+export function StorageErrorScreen({ status }: { status: 'keyLost' | 'unreadable' }): ReactNode {
+  const { t } = useTranslation();
+  const { loadRecords, session, toast } = useStores();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  async function retryLoad(): Promise<void> {
+    await loadRecords();
+    if (session.getState().storageStatus !== 'ready') toast.showToast(t('storage.retryFailed'));
+  }
+
+  return (
+    <StartupLayout>
+      <EmptyState
+        isError
+        icon={status === 'keyLost' ? 'key-outline' : 'file-tray-outline'}
+        title={t(`storage.${status}Title`)}
+        message={t(`storage.${status}Message`)}
+        action={
+          status === 'unreadable' ? { label: t('actions.retry'), onPress: retryLoad } : undefined
+        }
+      />
+      <Button
+        variant={status === 'keyLost' ? 'outlined' : 'dangerText'}
+        label={t('deleteAll.action')}
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+      {isConfirmingDeletion && (
+        <DeleteAllDataDialog onDismiss={() => setIsConfirmingDeletion(false)} />
+      )}
+    </StartupLayout>
+  );
+}
