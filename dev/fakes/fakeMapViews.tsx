@@ -1,0 +1,3 @@
+import type { MapViews } from '../../src/platform/mapViews';
+
+export const fakeMapViews: MapViews = {};

@@ -1,0 +1,37 @@
+import { defineState } from '../support/defineState';
+
+defineState('home-without-contacts', async (app) => {
+  await app.launchApp();
+  await app.getText(app.t('home:standard.alertEmpty')).waitFor();
+});
+
+defineState('home-discreet', async (app) => {
+  await app.launchApp({ settings: { discreetMode: true } });
+  await app.getText(app.t('discreetAppName')).waitFor();
+});
+
+defineState('call-confirm', async (app) => {
+  await app.launchApp();
+  await app.pressControl(app.t('call.buttonLabel', { phone: '123' }));
+});
+
+defineState('call-confirm-custom-number', async (app) => {
+  await app.launchApp({ settings: { emergencyNumber: '018000112137' } });
+  await app.pressControl(app.t('call.buttonLabel', { phone: '018000112137' }));
+});
+
+defineState('call-unavailable', async (app) => {
+  await app.launchApp({ device: { canOpenUrls: false } });
+  await app.longPressButton(app.t('call.buttonLabel', { phone: '123' }));
+  await app.getText(app.t('call.manualTitle')).waitFor();
+});
+
+defineState('exit-blank-screen', async (app) => {
+  await app.launchApp();
+  await app.pressControl(app.t('quickExit.label'));
+});
+
+defineState('exit-app-switcher', async (app) => {
+  await app.launchApp();
+  await app.setDeviceState({ lifecycleState: 'inactive' });
+});

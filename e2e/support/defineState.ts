@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { applyDisplay } from './displays';
+import type { PreviewApp } from './PreviewApp';
+import { expect, test } from './test';
+
+const LAYOUT_DURATION_MS = 250;
+
+async function findSeriousViolations(page: Page) {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const { violations }: axe.AxeResults = await page.evaluate(
+    `axe.run({ resultTypes: ['violations'] })`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** Declares a screen state. It is checked with axe, and saved as a PNG for each display. */
+export function defineState(name: string, reachState: (app: PreviewApp) => Promise<void>) {
+  test(name, async ({ app, displays }) => {
+    const { page } = app;
+    await reachState(app);
+    await page.mouse.move(0, 0);
+
+    if (displays.length === 0) {
+      await page.waitForTimeout(LAYOUT_DURATION_MS);
+      expect(await findSeriousViolations(page)).toEqual([]);
+    }
+    for (const display of displays) {
+      await applyDisplay(page, display);
+      await page.waitForTimeout(LAYOUT_DURATION_MS);
+      await app.restoreScrollTarget();
+      await page.screenshot({ path: `screenshots/${display.name}/${name}.png` });
+    }
+  });
+}

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { longPressButton, pressControl, renderApp } from '../support/renderApp';
+
+test('acceptance check 2: Emergency Call, then Call, dials the configured number', async () => {
+  const { device } = await renderApp({ settings: { emergencyNumber: '155' } });
+
+  await pressControl('Emergency Call');
+  await pressControl('Call');
+
+  expect(device.getState().openedUrls).toEqual(['tel:155']);
+});
+
+test('offers 123 as well when another number is configured', async () => {
+  const { device } = await renderApp({ settings: { emergencyNumber: '155' } });
+
+  await pressControl('Emergency Call');
+  await pressControl('Call 123');
+
+  expect(device.getState().openedUrls).toEqual(['tel:123']);
+});
+
+test('Cancel dials nothing', async () => {
+  const { device } = await renderApp();
+
+  await pressControl('Emergency Call');
+  await pressControl('Cancel');
+
+  expect(device.getState().openedUrls).toEqual([]);
+});
+
+test('a long press dials without confirmation, with haptic feedback', async () => {
+  const { device } = await renderApp();
+
+  await longPressButton('Emergency Call');
+
+  expect(device.getState()).toMatchObject({ openedUrls: ['tel:123'], hapticImpactCount: 1 });
+});
+
+test('shows the number when the phone cannot call', async () => {
+  await renderApp({ device: { canOpenUrls: false } });
+
+  await longPressButton('Emergency Call');
+
+  expect(screen.getByText('Dial this number')).toBeOnTheScreen();
+  expect(screen.getByText('123')).toHaveStyle({ fontSize: 56 });
+});
+
+test('Android Back closes the call sheet', async () => {
+  const { pressBack } = await renderApp();
+  await pressControl('Emergency Call');
+
+  await pressBack();
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('calls while storage is still loading', async () => {
+  const { device } = await renderApp({ device: { storageFault: 'hangs' } });
+
+  await longPressButton('Call');
+
+  expect(device.getState().openedUrls).toEqual(['tel:123']);
+});
+
+test.each([
+  ['the key store fails', { storageFault: 'keyStoreFails' }],
+  ['the key is lost', { encryptionKey: null }],
+] as const)('calls when %s', async (_, deviceState) => {
+  const { device } = await renderApp({ device: deviceState });
+
+  await longPressButton('Emergency Call');
+
+  expect(device.getState().openedUrls).toEqual(['tel:123']);
+});

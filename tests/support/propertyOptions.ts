@@ -1,0 +1,1 @@
+export const PROPERTY_OPTIONS = { seed: 1257, numRuns: 200 };
