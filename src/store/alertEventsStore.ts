@@ -1,18 +1,28 @@
 import * as z from 'zod/mini';
 
+import { alertEventSchema, upsertAlertEvent, type AlertEvent } from '../domain/alertEvent';
 import type { RecordDefinition } from '../storage/encryptedStorage';
 import { createRecordStore, type RecordStore } from './recordStore';
 import type { StoreDependencies } from './storeDependencies';
 
-export const alertEventsRecord: RecordDefinition<unknown[]> = {
+/** Newest first. */
+export const alertEventsRecord: RecordDefinition<AlertEvent[]> = {
   name: 'alertEvents',
   formatVersion: 1,
-  schema: z.array(z.unknown()),
+  schema: z.array(alertEventSchema),
   initialData: [],
 };
 
-export type AlertEventsStore = RecordStore<unknown[]>;
+export type AlertEventsStore = RecordStore<AlertEvent[]> & {
+  saveAlertEvent(event: AlertEvent): Promise<boolean>;
+};
 
-export function createAlertEventsStore({ storage }: StoreDependencies): AlertEventsStore {
-  return createRecordStore(storage, alertEventsRecord);
+export function createAlertEventsStore({
+  storage,
+}: Pick<StoreDependencies, 'storage'>): AlertEventsStore {
+  const store = createRecordStore(storage, alertEventsRecord);
+  return {
+    ...store,
+    saveAlertEvent: (event) => store.update((events) => upsertAlertEvent(events, event)),
+  };
 }
