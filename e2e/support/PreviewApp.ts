@@ -46,8 +46,13 @@ export class PreviewApp {
     await this.page.waitForTimeout(STARTUP_DURATION_MS);
   }
 
+  /** Finds a control by its accessible name, or by one line of its text. */
   getControl(name: string | RegExp, role: Role = 'button') {
-    return this.page.getByRole(role, { name, exact: true }).first();
+    const line = this.page.getByText(name, { exact: true });
+    return this.page
+      .getByRole(role, { name, exact: true })
+      .or(this.page.getByRole(role).filter({ has: line }))
+      .first();
   }
 
   async pressControl(name: string | RegExp, role: Role = 'button') {

@@ -18,7 +18,7 @@ export function HeroCard({ title, overline, message, onPress }: Props): ReactNod
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
   return (
-    <Card onPress={onPress} accessibilityLabel={title} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <LinearGradient
         colors={gradients.brand}
         start={{ x: 0, y: 0.2 }}

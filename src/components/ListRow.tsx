@@ -45,13 +45,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      aria-label={title}
-      accessibilityHint={description ?? undefined}
-      {...accessibilityProps}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
+    <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -14,13 +14,7 @@ export function EmergencyCallCard(): ReactNode {
   const isDiscreet = useDiscreetMode();
   const { label, hint, openConfirmSheet, dialImmediately } = useEmergencyCall();
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={openConfirmSheet}
-      onLongPress={dialImmediately}
-      style={styles.card}
-    >
+    <Touchable onPress={openConfirmSheet} onLongPress={dialImmediately} style={styles.card}>
       <LinearGradient
         colors={isDiscreet ? gradients.tile : gradients.emergency}
         start={{ x: 0, y: 0 }}

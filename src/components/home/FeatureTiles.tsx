@@ -15,12 +15,7 @@ type TileProps = { icon: IconName; title: string; description: string; onPress()
 function FeatureTile({ icon, title, description, onPress }: TileProps): ReactNode {
   return (
     <View style={styles.cell}>
-      <Card
-        onPress={onPress}
-        accessibilityLabel={title}
-        accessibilityHint={description}
-        style={styles.tile}
-      >
+      <Card onPress={onPress} style={styles.tile}>
         <IconBadge icon={icon} tone="gradient" />
         <AppText variant="bodyStrong" style={styles.title}>
           {title}
