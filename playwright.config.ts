@@ -5,7 +5,22 @@ import { findChromium } from './e2e/support/chromium';
 import { ENGLISH_DISPLAYS, SPANISH_DISPLAYS } from './e2e/support/displays';
 import type { ProjectOptions } from './e2e/support/test';
 
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/albor';
+
+/** Browser tests import content, so they get a database of their own. */
+function getTestDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname += '_e2e';
+  return url.href;
+}
+
 const webServer = [
+  {
+    command: `npm run -s dev:database && npm run -s dev:server -- ${API_PORT} --noreload`,
+    env: { DATABASE_URL: getTestDatabaseUrl() },
+    port: API_PORT,
+    timeout: 300_000,
+  },
   {
     command: `npm run -s export:preview && npm run -s expo:offline -- serve dev --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
