@@ -1,7 +1,33 @@
+import { directorySchema, type Directory } from '../domain/directory';
 import type { HttpClient } from './httpClient';
 
-export type DirectoryService = Record<string, never>;
+export type DirectoryResponse =
+  | { status: 'downloaded'; directory: Directory; etag: string | null }
+  | { status: 'notModified' }
+  | { status: 'failed' };
+
+export interface DirectoryService {
+  /** Never rejects. `etag` identifies the copy that the phone already has. */
+  fetchDirectory(etag: string | null): Promise<DirectoryResponse>;
+}
+
+/** The server's ETag for `version`, which saves a new installation from downloading its own copy. */
+export function buildDirectoryEtag(version: string): string {
+  return `W/"${version}"`;
+}
 
 export function createDirectoryService(httpClient: HttpClient): DirectoryService {
-  return {};
+  return {
+    async fetchDirectory(etag) {
+      const response = await httpClient.get('/directory.json', {
+        headers: etag === null ? {} : { 'If-None-Match': etag },
+      });
+      if (response?.status === 304) return { status: 'notModified' };
+      if (response?.status !== 200) return { status: 'failed' };
+
+      const result = directorySchema.safeParse(response.body);
+      if (!result.success) return { status: 'failed' };
+      return { status: 'downloaded', directory: result.data, etag: response.etag };
+    },
+  };
 }

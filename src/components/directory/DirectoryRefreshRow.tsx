@@ -1,5 +1,64 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { formatDate } from '../../domain/bogotaTime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores } from '../../hooks/useAppContext';
+import { useLanguage } from '../../hooks/useLanguage';
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Tag } from '../Tag';
+
+const STATUS_TAG_PROPS = {
+  refreshing: { tone: 'neutral', icon: 'time-outline' },
+  current: { tone: 'success', icon: 'checkmark-circle' },
+  failed: { tone: 'warning', icon: 'alert-circle' },
+} as const;
 
 export function DirectoryRefreshRow(): ReactNode {
-  return null;
+  const { t } = useTranslation('directory');
+  const directoryStore = useStores().directory;
+  const { directory, refreshStatus } = useStore(directoryStore);
+  const language = useLanguage();
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed && refreshStatus !== 'idle' ? t(`refresh.${refreshStatus}`) : null);
+
+  function startRefresh(): void {
+    setWasPressed(true);
+    void directoryStore.refreshDirectory();
+  }
+
+  return (
+    <ListRow
+      icon="cloud-download-outline"
+      title={t('refresh.action')}
+      description={
+        directory && t('refresh.date', { date: formatDate(directory.updatedAt, language) })
+      }
+      trailing={
+        refreshStatus === 'refreshing' ? (
+          <ActivityIndicator size={sizes.icon} aria-hidden />
+        ) : (
+          <Icon name="refresh" />
+        )
+      }
+      onPress={startRefresh}
+    >
+      {refreshStatus !== 'idle' && (
+        <View style={styles.status}>
+          <Tag {...STATUS_TAG_PROPS[refreshStatus]} label={t(`refresh.${refreshStatus}`)} />
+          {refreshStatus === 'failed' && (
+            <AppText variant="caption">{t('refresh.failedHint')}</AppText>
+          )}
+        </View>
+      )}
+    </ListRow>
+  );
 }
+
+const styles = StyleSheet.create({ status: { gap: spacing.xs, marginTop: spacing.xs } });

@@ -1,3 +1,27 @@
 import type { directory as spanish } from '../es/directory';
 
-export const directory: typeof spanish = {};
+export const directory: typeof spanish = {
+  outdated: 'Directory may be out of date ({{date}})',
+  refresh: {
+    action: 'Refresh directory',
+    date: 'Data from {{date}}',
+    refreshing: 'Refreshing…',
+    current: 'Up to date',
+    failed: 'Could not refresh',
+    failedHint: 'You can keep using this copy and try later with internet.',
+    currentMessage: 'The directory is up to date.',
+    failedMessage: 'Could not refresh. Try later with internet.',
+  },
+  helplines: {
+    traces:
+      'Calls and WhatsApp chats stay on your phone. If someone checks it, you can delete them afterwards.',
+    callLabel: 'Call {{name}}: {{phone}}',
+    whatsapp: 'WhatsApp',
+    whatsappLabel: 'WhatsApp {{name}}',
+    whatsappFailed: 'WhatsApp did not open. The number is {{phone}}.',
+    menuOption: 'Option {{option}}',
+    source: 'Source: {{source}}',
+    emptyTitle: 'This copy has no helplines',
+    emptyMessage: 'The emergency call still works.',
+  },
+};
