@@ -9,47 +9,56 @@ import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
 import { LargePhoneNumber } from './LargePhoneNumber';
 
-export function CallSheet(): ReactNode {
+function ConfirmSheet(): ReactNode {
   const { t } = useTranslation();
-  const { call } = useStores();
-  const sheet = useStore(call, (state) => state.sheet);
+  const { dialPhone, closeSheet } = useStores().call;
   const emergencyNumber = useSettings((settings) => settings.emergencyNumber);
-  if (sheet === null) return null;
-
-  if (sheet.kind === 'manual') {
-    return (
-      <Sheet key={sheet.kind} title={t('call.manualTitle')} onDismiss={call.closeSheet}>
-        <LargePhoneNumber phone={sheet.phone} tone="primary" />
-        <AppText isCentered>{t('call.manualMessage')}</AppText>
-        <Button
-          icon="call"
-          label={t('actions.retry')}
-          onPress={() => call.dialPhone(sheet.phone)}
-        />
-        <Button variant="text" label={t('actions.close')} onPress={call.closeSheet} />
-      </Sheet>
-    );
-  }
-
   const isCityNumber = emergencyNumber === CITY_EMERGENCY_NUMBER;
-  return (
-    <Sheet key={sheet.kind} title={t('call.confirmTitle')} onDismiss={call.closeSheet}>
-      <LargePhoneNumber phone={emergencyNumber} tone="danger" />
-      <AppText isCentered>{t(isCityNumber ? 'call.cityMessage' : 'call.customMessage')}</AppText>
+  const footer = (
+    <>
       <Button
         variant="danger"
         icon="call"
         label={t('actions.call')}
-        onPress={() => call.dialPhone(emergencyNumber)}
+        onPress={() => dialPhone(emergencyNumber)}
       />
       {!isCityNumber && (
         <Button
           variant="outlined"
           label={t('call.callNumber', { phone: CITY_EMERGENCY_NUMBER })}
-          onPress={() => call.dialPhone(CITY_EMERGENCY_NUMBER)}
+          onPress={() => dialPhone(CITY_EMERGENCY_NUMBER)}
         />
       )}
-      <Button variant="text" label={t('actions.cancel')} onPress={call.closeSheet} />
+      <Button variant="text" label={t('actions.cancel')} onPress={closeSheet} />
+    </>
+  );
+  return (
+    <Sheet title={t('call.confirmTitle')} footer={footer} onDismiss={closeSheet}>
+      <LargePhoneNumber phone={emergencyNumber} tone="danger" />
+      <AppText isCentered>{t(isCityNumber ? 'call.cityMessage' : 'call.customMessage')}</AppText>
     </Sheet>
   );
+}
+
+function ManualDialSheet({ phone }: { phone: string }): ReactNode {
+  const { t } = useTranslation();
+  const { dialPhone, closeSheet } = useStores().call;
+  const footer = (
+    <>
+      <Button icon="call" label={t('actions.retry')} onPress={() => dialPhone(phone)} />
+      <Button variant="text" label={t('actions.close')} onPress={closeSheet} />
+    </>
+  );
+  return (
+    <Sheet title={t('call.manualTitle')} footer={footer} onDismiss={closeSheet}>
+      <LargePhoneNumber phone={phone} tone="primary" />
+      <AppText isCentered>{t('call.manualMessage')}</AppText>
+    </Sheet>
+  );
+}
+
+export function CallSheet(): ReactNode {
+  const sheet = useStore(useStores().call, (state) => state.sheet);
+  if (sheet === null) return null;
+  return sheet.kind === 'confirm' ? <ConfirmSheet /> : <ManualDialSheet phone={sheet.phone} />;
 }

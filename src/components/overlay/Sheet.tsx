@@ -8,7 +8,12 @@ import { Backdrop } from './Backdrop';
 import { Modal } from './ModalHost';
 import { ModalTitle } from './ModalTitle';
 
-type Props = PropsWithChildren<{ title: string; onDismiss(): void }>;
+type Props = PropsWithChildren<{
+  title: string;
+  /** Buttons that stay visible when the content has to scroll. */
+  footer?: ReactNode;
+  onDismiss(): void;
+}>;
 
 const ANIMATION_CONFIG = { duration: 160 };
 const HANDLE_AREA_HEIGHT = spacing.xs + 2 * spacing.md;
@@ -17,8 +22,8 @@ function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-/** Open while it is rendered. Its children include a button that closes it. */
-export function Sheet({ title, onDismiss, children }: Props): ReactNode {
+/** Open while it is rendered. It holds a button that closes it. */
+export function Sheet({ title, footer, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - sizes.header - HANDLE_AREA_HEIGHT;
@@ -41,17 +46,17 @@ export function Sheet({ title, onDismiss, children }: Props): ReactNode {
         style={styles.sheet}
       >
         <BottomSheetView>
-          <View role="dialog" aria-label={title} onAccessibilityEscape={onDismiss}>
-            <ScrollView
-              style={{ maxHeight }}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.md },
-              ]}
-            >
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onDismiss}
+            style={{ maxHeight, paddingBottom: insets.bottom + spacing.md }}
+          >
+            <ScrollView contentContainerStyle={styles.content}>
               <ModalTitle title={title} isCentered />
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -67,6 +72,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
   handle: {
     width: 40,
     height: spacing.xs,
