@@ -18,6 +18,12 @@ type EngineJson = dict[str, Any]
 # Valhalla's default would start a route on a street up to 35 km away.
 MAX_SNAP_DISTANCE_M = 500
 COSTING_BY_MODE = {"walk": "pedestrian", "drive": "auto", "transit": "multimodal"}
+COSTING_OPTIONS = {
+    # Few of Bogotá's streets are tagged as lit; at 1, detours to them can double a walk.
+    "pedestrian": {"use_lit": 0.25},
+    # The defaults prefer walking kilometres to riding. A transfer must save 15 minutes.
+    "transit": {"use_bus": 0.5, "use_rail": 0.5, "transfer_penalty": 15 * 60},
+}
 DATE_TIME_DEPART_AT = 1
 DATE_TIME_INVARIANT = 3
 # Unconnected regions, no street near a location, too far from transit, unreachable, no path.
@@ -39,21 +45,23 @@ def create_engine_config(archive_path: Path) -> EngineJson:
 def create_engine_request(
     origin: Coordinate, destination: Coordinate, mode: Mode, departure_time: datetime
 ) -> EngineJson:
-    return {
+    request: EngineJson = {
         "locations": [
             {"lat": lat, "lon": lon, "search_cutoff": MAX_SNAP_DISTANCE_M}
             for lat, lon in (origin, destination)
         ],
         "costing": COSTING_BY_MODE[mode],
-        "costing_options": {"pedestrian": {"use_lit": 1}},
-        # On streets, the time selects conditional closures such as the Sunday Ciclovía; an
-        # invariant time keeps the faster, bidirectional search.
-        "date_time": {
-            "type": DATE_TIME_DEPART_AT if mode == "transit" else DATE_TIME_INVARIANT,
-            "value": f"{departure_time:%Y-%m-%dT%H:%M}",
-        },
+        "costing_options": COSTING_OPTIONS,
         "directions_type": "maneuvers",
     }
+    local_time = f"{departure_time:%Y-%m-%dT%H:%M}"
+    if mode == "transit":
+        request["date_time"] = {"type": DATE_TIME_DEPART_AT, "value": local_time}
+    elif mode == "drive":
+        # Applies timed closures, such as the Sunday Ciclovía. An invariant time keeps the
+        # faster, bidirectional search.
+        request["date_time"] = {"type": DATE_TIME_INVARIANT, "value": local_time}
+    return request
 
 
 def find_leg(archive_path: Path, request: EngineJson) -> EngineJson | None:

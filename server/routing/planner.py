@@ -8,7 +8,13 @@ from config.errors import ApiError
 from routing.engine import MAX_SNAP_DISTANCE_M, EngineJson, create_engine_request, find_leg
 from routing.region import Coordinate, get_local_time, is_in_coverage
 from routing.route_types import Language, Mode, Route, RouteStep
-from routing.steps import create_street_step, create_transit_step, get_wait_s, is_ride
+from routing.steps import (
+    create_street_step,
+    create_transit_step,
+    estimate_duration_s,
+    get_wait_s,
+    is_ride,
+)
 from routing.tile_store import TileBuild, get_published_build
 from routing.transit_labels import read_transit_labels
 
@@ -29,16 +35,20 @@ def compute_route(
     leg = find_leg(build.archive_path, request)
     if mode == "transit" and (leg is None or not _has_usable_rides(leg)):
         return compute_route(origin, destination, "walk", language)
+    if mode == "drive" and leg is None:
+        # An endpoint may be reachable only through a street under a timed closure.
+        del request["date_time"]
+        leg = find_leg(build.archive_path, request)
     if leg is None:
         message = f"No connected streets lie within {MAX_SNAP_DISTANCE_M} m of 'from' and 'to'."
         raise ApiError(404, "no_route", message)
 
-    steps = [_create_step(maneuver, build, language) for maneuver in leg["maneuvers"]]
+    # Only the summary includes the metres between a street and a stop or platform.
     return {
-        "distanceM": sum(step["distanceM"] for step in steps),
-        "durationS": sum(step["durationS"] for step in steps),
+        "distanceM": round(leg["summary"]["length"] * 1000),
+        "durationS": estimate_duration_s(leg["summary"]["time"], mode),
         "geometry": _decode_geometry(leg["shape"]),
-        "steps": steps,
+        "steps": [_create_step(maneuver, build, language) for maneuver in leg["maneuvers"]],
     }
 
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from routing.bus_signs import get_bus_sign
 from routing.engine import EngineJson
 from routing.instructions import describe_ride, describe_street_maneuver
-from routing.route_types import Language, RouteStep, TransitRide
+from routing.route_types import Language, Mode, RouteStep, TransitRide
 from routing.transit_labels import TransitLabels, get_gtfs_id, get_segment_key
 
 # Valhalla's mean speed over trips of 1 to 12 km in Bogotá; it assumes empty roads.
@@ -15,13 +15,17 @@ MEASURED_SPEED_KMH = 18.9
 DRIVE_DURATION_FACTOR = FREE_FLOW_SPEED_KMH / MEASURED_SPEED_KMH
 
 
+def estimate_duration_s(engine_duration_s: float, mode: Mode) -> int:
+    return round(engine_duration_s * (DRIVE_DURATION_FACTOR if mode == "drive" else 1))
+
+
 def create_street_step(maneuver: EngineJson, language: Language) -> RouteStep:
-    is_drive = maneuver["travel_mode"] == "drive"
+    kind: Mode = "drive" if maneuver["travel_mode"] == "drive" else "walk"
     return {
-        "kind": "drive" if is_drive else "walk",
+        "kind": kind,
         "instruction": describe_street_maneuver(maneuver, language),
         "distanceM": round(maneuver["length"] * 1000),
-        "durationS": round(maneuver["time"] * (DRIVE_DURATION_FACTOR if is_drive else 1)),
+        "durationS": estimate_duration_s(maneuver["time"], kind),
         "transit": None,
     }
 
@@ -58,10 +62,11 @@ def _create_ride(transit_info: EngineJson, labels: TransitLabels) -> TransitRide
         stop_id=get_gtfs_id(stops[0]["onestop_id"]),
         next_stop_id=get_gtfs_id(stops[1]["onestop_id"]),
     )
+    stop_headsign = labels.headsigns_by_segment_key.get(segment_key)
     sign = get_bus_sign(
         short_name=transit_info.get("short_name", ""),
         long_name=transit_info.get("long_name", ""),
-        headsign=labels.headsigns_by_segment_key.get(segment_key, transit_info.get("headsign", "")),
+        headsign=stop_headsign or transit_info.get("headsign", ""),
     )
     return {
         "line": sign.line,

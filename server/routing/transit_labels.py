@@ -7,6 +7,8 @@ from pathlib import Path
 
 # Valhalla prefixes each GTFS identifier with the name of the feed's directory and "_".
 FEED_NAME = "feed"
+# It also generates a station, with this suffix, for each stop that has none.
+GENERATED_STATION_SUFFIX = "_transit_station"
 
 
 @dataclass(frozen=True)
@@ -23,7 +25,7 @@ def get_segment_key(route_id: str, stop_id: str, next_stop_id: str) -> str:
 
 
 def get_gtfs_id(onestop_id: str) -> str:
-    return onestop_id.removeprefix(f"{FEED_NAME}_")
+    return onestop_id.removeprefix(f"{FEED_NAME}_").removesuffix(GENERATED_STATION_SUFFIX)
 
 
 def write_transit_labels(labels: TransitLabels, path: Path) -> None:

@@ -10,10 +10,14 @@ from pathlib import Path
 
 from routing.engine import create_engine_config
 from routing.importing.errors import GeodataImportError
+from routing.importing.frequencies import expand_frequencies
 
 # A city extract has no country boundary. This SpatiaLite database gives Valhalla one rectangle
 # around Bogotá with right-hand traffic and the America/Bogota time zone.
 REGION_DATABASE_PATH = Path(__file__).with_name("valhalla-region.sqlite")
+# Valhalla rereads a tile's first intermediate file for each line that enters the tile, so its
+# default of 20,000 trips makes the conversion many times slower.
+TRIPS_PER_INTERMEDIATE_FILE = 200
 TRANSIT_LEVEL = "3"
 REPORTED_OUTPUT_LINE_COUNT = 5
 
@@ -32,14 +36,19 @@ def build_transit_tiles(
 ) -> None:
     """Builds streets and transit together. `feed_directory` must have no sibling directory."""
     config_path = _write_config(work_directory, archive_path, feed_directory.parent)
-    report_progress("Transit tiles 1/3: reading the timetable")
-    _run_executable(_get_executable_directory() / "valhalla_ingest_transit", config_path)
-    report_progress("Transit tiles 2/3: building the transit graph")
+    report_progress("Transit tiles 1/4: expanding frequency-based trips")
+    expand_frequencies(feed_directory)
+    report_progress("Transit tiles 2/4: reading the timetable")
+    # Each thread would hold its own copy of the feed, which takes gigabytes.
+    _run_executable(
+        _get_executable_directory() / "valhalla_ingest_transit", config_path, "--concurrency=1"
+    )
+    report_progress("Transit tiles 3/4: building the transit graph")
     _run_executable(_get_executable_directory() / "valhalla_convert_transit", config_path)
     # Both executables exit with status 0 after skipping a feed that they cannot parse.
     if not any((work_directory / "transit" / TRANSIT_LEVEL).rglob("*.gph")):
         raise GeodataImportError("Valhalla found no usable trips in the --gtfs feed.")
-    report_progress("Transit tiles 3/3: connecting stops to streets (the longest stage)")
+    report_progress("Transit tiles 4/4: connecting stops to streets (the longest stage)")
     _build_archive(config_path, osm_path)
 
 
@@ -52,6 +61,7 @@ def _write_config(work_directory: Path, archive_path: Path, feeds_directory: Pat
         tile_dir=str(work_directory / "tiles"),
         transit_dir=str(work_directory / "transit"),
         transit_feeds_dir=str(feeds_directory or ""),
+        transit_pbf_limit=TRIPS_PER_INTERMEDIATE_FILE,
     )
     work_directory.mkdir()
     config_path = work_directory / "valhalla.json"
@@ -71,9 +81,9 @@ def _get_executable_directory() -> Path:
     return Path(subprocess.check_output(command, text=True).strip())
 
 
-def _run_executable(executable: Path, config_path: Path, *input_paths: Path) -> None:
+def _run_executable(executable: Path, config_path: Path, *arguments: Path | str) -> None:
     result = subprocess.run(
-        [executable, "--config", config_path, *input_paths],
+        [executable, "--config", config_path, *arguments],
         stdout=subprocess.PIPE,
         stderr=subprocess.STDOUT,
         errors="replace",

@@ -19,12 +19,22 @@ from routing.tests.synthetic_city import (
 )
 
 ISOLATED_WAY = Way({"highway": "residential"}, [get_corner(1, 40), get_corner(2, 40)])
+SUNDAY_CLOSURE_TAGS = {"highway": "primary", "motor_vehicle:conditional": "no @ (Su 07:00-14:00)"}
+WAYS_NORTH_OF_GRID = [
+    # A closed shortcut and an open detour, both ending at corner (32, 5).
+    Way(SUNDAY_CLOSURE_TAGS, [get_corner(30, 5), get_corner(32, 5)]),
+    Way({"highway": "primary"}, [get_corner(30, 7), get_corner(32, 7), get_corner(32, 5)]),
+    Way({"highway": "primary"}, [get_corner(32, 5), get_corner(33, 5)]),
+    # A closed street without a detour, which leads to corner (35, 5).
+    Way(SUNDAY_CLOSURE_TAGS, [get_corner(33, 5), get_corner(34, 5)]),
+    Way({"highway": "primary"}, [get_corner(34, 5), get_corner(35, 5)]),
+]
 
 
 @pytest.fixture(scope="session")
 def geodata_directory(tmp_path_factory):
     directory = tmp_path_factory.mktemp("geodata")
-    ways = [*create_grid_ways(), ISOLATED_WAY]
+    ways = [*create_grid_ways(), *WAYS_NORTH_OF_GRID, ISOLATED_WAY]
     write_osm_file(directory / "city.osm.pbf", ways, [create_urban_perimeter()])
     write_gtfs_feed(directory / "city.zip")
     return directory

@@ -1,9 +1,11 @@
+import calendar
 from concurrent.futures import ThreadPoolExecutor
 from itertools import pairwise
 
 import pytest
 
 from routing.planner import compute_route
+from routing.region import get_local_time
 from routing.tests.synthetic_city import BLOCK_LENGTH_M, get_corner
 
 pytestmark = pytest.mark.usefixtures("published_tiles")
@@ -11,6 +13,10 @@ pytestmark = pytest.mark.usefixtures("published_tiles")
 
 def get_instructions(response):
     return [step["instruction"] for step in response.json()["steps"]]
+
+
+def count_days_until(weekday):
+    return (weekday - get_local_time().weekday()) % 7
 
 
 def test_geometry_runs_from_origin_to_destination_as_lon_lat_pairs(request_route):
@@ -56,6 +62,25 @@ def test_one_way_street_restricts_only_cars(request_route, mode, expected_block_
     route = request_route(get_corner(11, 3), get_corner(10, 3), mode).json()
 
     assert route["distanceM"] == pytest.approx(expected_block_count * BLOCK_LENGTH_M, abs=5)
+
+
+@pytest.mark.parametrize(
+    ("weekday", "expected_block_count"), [(calendar.MONDAY, 5), (calendar.SUNDAY, 9)]
+)
+def test_drive_avoids_a_street_only_while_it_is_closed(
+    request_route, set_local_time, weekday, expected_block_count
+):
+    set_local_time("10:00", day_offset=count_days_until(weekday))
+
+    route = request_route(get_corner(28, 5), get_corner(33, 5), "drive").json()
+
+    assert route["distanceM"] == pytest.approx(expected_block_count * BLOCK_LENGTH_M, abs=5)
+
+
+def test_drive_uses_a_closed_street_that_has_no_detour(request_route, set_local_time):
+    set_local_time("10:00", day_offset=count_days_until(calendar.SUNDAY))
+
+    assert request_route(get_corner(28, 5), get_corner(35, 5), "drive").status_code == 200
 
 
 def test_walk_detours_to_a_lit_street(request_route):
