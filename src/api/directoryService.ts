@@ -1,5 +1,11 @@
-import { directorySchema, type Directory } from '../domain/directory';
+import { directorySchema, type Directory, type DirectoryInput } from '../domain/directory';
 import type { HttpClient } from './httpClient';
+import type { components } from './schema';
+
+type AcceptedInput<Body extends DirectoryInput> = Body;
+
+/** Fails to compile when the server may send a directory that `directorySchema` does not accept. */
+export type ServerDirectory = AcceptedInput<components['schemas']['Directory']>;
 
 export type DirectoryResponse =
   | { status: 'downloaded'; directory: Directory; etag: string | null }

@@ -84,3 +84,4 @@ export type Institution = z.infer<typeof institutionSchema>;
 export type RightsTopic = z.infer<typeof topicSchema>;
 export type Helpline = z.infer<typeof helplineSchema>;
 export type Directory = z.infer<typeof directorySchema>;
+export type DirectoryInput = z.input<typeof directorySchema>;

@@ -1,7 +1,54 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
-import { Screen } from '../components/Screen';
+import { EmptyState } from '../components/EmptyState';
+import { HelplineCard } from '../components/helplines/HelplineCard';
+import { LoadingIndicator } from '../components/LoadingIndicator';
+import { Notice } from '../components/Notice';
+import { Screen, screenContentStyle } from '../components/Screen';
+import { localizeRecord } from '../domain/localizeRecord';
+import { useDirectory } from '../hooks/useDirectory';
+import { useEmergencyCall } from '../hooks/useEmergencyCall';
+import { useLanguage } from '../hooks/useLanguage';
+import type { ScreenProps } from '../navigation/routes';
 
-export function HelplinesScreen(): ReactNode {
-  return <Screen title="Helplines">{null}</Screen>;
+const INITIAL_CARD_COUNT = 4;
+
+export function HelplinesScreen({ navigation }: ScreenProps<'Helplines'>): ReactNode {
+  const { t } = useTranslation(['directory', 'common']);
+  const directory = useDirectory();
+  const language = useLanguage();
+  const emergencyCall = useEmergencyCall();
+  const helplines = useMemo(
+    () =>
+      directory?.helplines
+        .map((helpline) => localizeRecord(helpline, language))
+        .sort((first, second) => first.order - second.order),
+    [directory, language],
+  );
+
+  return (
+    <Screen title={t('common:features.helplines')} onBack={navigation.goBack} isScrollable={false}>
+      {helplines ? (
+        <FlatList
+          data={helplines}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          contentContainerStyle={screenContentStyle}
+          renderItem={({ item }) => <HelplineCard helpline={item} />}
+          ListHeaderComponent={<Notice icon="eye-outline" message={t('helplines.traces')} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="call-outline"
+              title={t('helplines.emptyTitle')}
+              message={t('helplines.emptyMessage')}
+              action={{ label: emergencyCall.label, onPress: emergencyCall.openConfirmSheet }}
+            />
+          }
+        />
+      ) : (
+        <LoadingIndicator />
+      )}
+    </Screen>
+  );
 }

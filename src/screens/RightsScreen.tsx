@@ -1,7 +1,66 @@
-import type { ReactNode } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { LoadingIndicator } from '../components/LoadingIndicator';
+import { TopicList } from '../components/rights/TopicList';
+import { TopicSearchResults } from '../components/rights/TopicSearchResults';
+import { useTopics, useTopicSearch } from '../components/rights/useTopics';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { findTopics } from '../domain/rightsTopic';
+import { isSearchableQuery } from '../domain/topicSearch';
+import { spacing } from '../theme';
 
 export function RightsScreen(): ReactNode {
-  return <Screen title="Rights">{null}</Screen>;
+  const { t } = useTranslation(['rights', 'common']);
+  const navigation = useNavigation();
+  const topics = useTopics();
+  const searchTopics = useTopicSearch();
+
+  // The query survives opening a result, and is discarded when she selects another tab.
+  const [query, setQuery] = useState('');
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Rights');
+  if (!isSelectedTab && query !== '') setQuery('');
+
+  const deferredQuery = useDeferredValue(query);
+  const results = useMemo(() => {
+    if (topics === null || !isSearchableQuery(deferredQuery)) return null;
+    return findTopics(topics, searchTopics(deferredQuery));
+  }, [topics, searchTopics, deferredQuery]);
+
+  const openTopic = useCallback(
+    (topicId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('RightsTopic', { topicId });
+    },
+    [navigation],
+  );
+
+  return (
+    <Screen title={t('common:features.rights')} isScrollable={false}>
+      <View style={styles.search}>
+        <SearchField
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {topics === null && <LoadingIndicator />}
+      {topics && !results && <TopicList topics={topics} onOpenTopic={openTopic} />}
+      {results && (
+        <TopicSearchResults
+          results={results}
+          onOpenTopic={openTopic}
+          onClear={() => setQuery('')}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});
