@@ -41,7 +41,11 @@ export const SAMPLE_FULL_CONTACT_LIST: Contact[] = [
   createContact(10, 'Don Jairo', 'Vecino'),
 ];
 
-function createAlertEvent(serialNumber: number, createdAt: string, status: AlertStatus): AlertEvent {
+function createAlertEvent(
+  serialNumber: number,
+  createdAt: string,
+  status: AlertStatus,
+): AlertEvent {
   return {
     id: createId(serialNumber),
     createdAt,

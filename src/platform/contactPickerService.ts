@@ -4,5 +4,6 @@ export type ContactPickerResult =
   | { kind: 'denied'; canAskAgain: boolean };
 
 export interface ContactPickerService {
+  /** Requests the permission where the platform needs one. Rejects when no picker can open. */
   pickContact(): Promise<ContactPickerResult>;
 }
