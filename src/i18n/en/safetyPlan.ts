@@ -1,3 +1,90 @@
 import type { safetyPlan as spanish } from '../es/safetyPlan';
 
-export const safetyPlan: typeof spanish = {};
+export const safetyPlan: typeof spanish = {
+  heroTitle: 'One step at a time',
+  heroMessage: 'Choose only what is safe for you.',
+  invitation: 'Steps to protect yourself, at your pace',
+  progress: '{{checkedCount}} of {{stepCount}} steps',
+  unreadable: 'The step was not ticked because your saved progress does not open.',
+  progressTitle: 'Your progress',
+  priorityTitle: 'First, based on your check',
+  otherTitle: 'This may help too',
+  privacy:
+    'Only your ticks are saved, encrypted on this phone. You write no names or addresses here.',
+  sections: {
+    attack: {
+      title: 'During an attack',
+      note: 'If you are in danger, get out even with nothing and call [linea-123].',
+      link: 'If you need medical care',
+    },
+    codeWord: {
+      title: 'A code word',
+      note: 'An everyday phrase can ask for help without that person noticing.',
+      link: 'Open my Support Network',
+    },
+    leaving: {
+      title: 'If you decide to leave',
+      note: 'Separating can be one of the most dangerous times. You decide whether and when.',
+      link: 'About shelter and support',
+    },
+    phone: {
+      title: 'Your phone',
+      note: 'Removing tracking or changing passwords can alert that person. It is best to get advice first.',
+      link: 'What traces your phone leaves',
+    },
+    children: {
+      title: 'Children',
+      note: 'Tell them the plan only if they will not reveal it to that person.',
+      link: 'Your children and your rights',
+    },
+    bag: {
+      title: 'A bag ready to go',
+      note: 'If that person finds it, the danger can grow. Copies will do if taking originals is risky.',
+      link: 'About protection measures',
+    },
+    street: {
+      title: 'In the street',
+      note: 'If you are followed, head for a busy place instead of home, and call [linea-123].',
+      link: 'What to do about harassment',
+    },
+    evidence: {
+      title: 'Keeping evidence',
+      note: 'Only if it adds no danger. You can ask for help without evidence.',
+      link: 'More about evidence',
+    },
+  },
+  steps: {
+    attack_exit: 'I know the quickest way out of my home',
+    attack_rooms: 'I know what to avoid: the kitchen, the bathroom and rooms with weapons',
+    attack_phone: 'I keep my phone charged and with me',
+    attack_destination: 'I have thought about where to go, by day and by night',
+    code_person: 'I chose someone who will not tell that person',
+    code_word: 'We agreed on a word or signal to ask for help',
+    code_response:
+      'They know what to do: call the police, without confronting anyone or ringing me back',
+    code_neighbour: 'A neighbour will call the police if they hear violence',
+    leaving_secret: 'Only people I trust know my plans',
+    leaving_destination: 'I know who to call and where to stay',
+    leaving_transport: 'I know how to get there',
+    leaving_advice: 'I asked for advice on protection and shelter',
+    phone_alternative: 'I can use another phone that person has never had access to',
+    phone_accounts: 'I have thought about which accounts and devices we share',
+    phone_traces: 'I know that calls and messages stay on my phone',
+    phone_number: 'I know one trusted number by heart',
+    children_safe_place: 'They know where to go if there is danger',
+    children_no_intervention: 'They know not to step in to defend me',
+    children_call: 'They know how to call for help and give the address',
+    bag_documents: 'ID card, passport or PPT, and my children’s documents',
+    bag_money: 'Some money, keys and a topped-up TuLlave card',
+    bag_essentials: 'Medicines, clothes, a charger and phone numbers on paper',
+    bag_orders: 'Copies of any protection or custody orders',
+    bag_storage: 'I left it with someone I trust',
+    street_places: 'I know open, busy places along my route',
+    street_companion: 'Someone I trust knows which way I go',
+    street_transport: 'I know I can tell the driver on TransMilenio and SITP buses',
+    evidence_log: 'I note what happened, when and who saw it',
+    evidence_messages: 'I keep messages that show the sender and the date',
+    evidence_photos: 'I take photos of injuries or damage',
+    evidence_copies: 'Someone I trust has a copy',
+  },
+};

@@ -1,1 +1,95 @@
-export const assessment = {};
+export const assessment = {
+  settings: {
+    private: {
+      title: 'En casa o en pareja',
+      description:
+        'Con tu pareja, tu expareja, un familiar o alguien con quien vives, pase donde pase.',
+      introduction:
+        'Piensa en tu pareja, tu expareja, un familiar o alguien con quien vives. Le diremos «esa persona».',
+    },
+    public: {
+      title: 'En espacios públicos',
+      description:
+        'Con un desconocido, jefe, vecino o compañero: en la calle, el bus, el trabajo o internet.',
+      introduction:
+        'Piensa en el último año: la calle, el transporte, tu trabajo, tu lugar de estudio o internet.',
+    },
+  },
+  list: {
+    heroTitle: 'Lo que sientes importa',
+    heroMessage: 'Si algo cambia, puedes repetir tu chequeo.',
+    newCheck: 'Nuevo chequeo',
+    emptyTitle: 'Aún no tienes chequeos',
+    emptyMessage: 'Unas preguntas te ayudan a entender lo que vives y qué puedes hacer.',
+    historyTitle: 'Tus chequeos',
+    privacy: 'Tus respuestas no salen de este teléfono.',
+    signCount_one: '{{count}} señal',
+    signCount_other: '{{count}} señales',
+    newSigns_one: 'Señal nueva:',
+    newSigns_other: 'Señales nuevas:',
+    deleteLabel: 'Borrar el chequeo del {{date}}',
+  },
+  deletion: {
+    title: '¿Borrar este chequeo?',
+    message: 'Se borran las respuestas y el resultado del {{date}}. No se puede deshacer.',
+    done: 'Chequeo borrado',
+  },
+  draft: {
+    tag: 'Borrador',
+    resume: 'Seguir respondiendo',
+    save: 'Guardar borrador',
+    saved: 'Borrador guardado',
+    deleteLabel: 'Borrar el borrador',
+    deleteTitle: '¿Borrar el borrador?',
+    deleteMessage: 'Se borran las respuestas que llevas. No se puede deshacer.',
+  },
+  setting: {
+    heading: '¿Qué situación quieres revisar?',
+    hint: 'Si te pasan las dos cosas, puedes hacer un chequeo y luego el otro.',
+  },
+  introduction: {
+    title: 'Antes de empezar',
+    message: 'No hay respuestas buenas ni malas.',
+    durationTitle: 'Toma unos 3 minutos',
+    durationMessage: 'Son {{questionCount}} preguntas. Mejor si estás a solas.',
+    difficultyTitle: 'Algunas preguntas son duras',
+    difficultyMessage: 'Puedes parar cuando quieras.',
+    privacyTitle: 'Nada se guarda si no lo eliges',
+    privacyMessage: 'Nada se envía. «Salir» borra lo que no hayas guardado.',
+    start: 'Empezar',
+  },
+  disclaimer: 'Esto es una orientación y no reemplaza una valoración profesional.',
+  question: {
+    progress: 'Pregunta {{number}} de {{total}}',
+    example: 'Por ejemplo: {{example}}',
+    singleEventHint: 'Si pasó aunque sea una vez, responde Sí.',
+    why: '¿Por qué lo preguntamos?',
+    understood: 'Entendido',
+    previous: 'Atrás',
+    next: 'Siguiente',
+    finish: 'Ver resultado',
+  },
+  answers: { yes: 'Sí', sometimes: 'A veces', unsure: 'No estoy segura', no: 'No' },
+  subjects: {
+    treatment: 'Cómo te trata',
+    money: 'Tu plata',
+    control: 'Control',
+    phone: 'Tu celular',
+    threats: 'Amenazas',
+    body: 'Tu cuerpo',
+    feelings: 'Cómo te sientes',
+    people: 'Tu gente',
+    street: 'En la calle',
+    work: 'Trabajo o estudio',
+  },
+  leave: {
+    title: '¿Quieres seguir después?',
+    message: 'Puedes guardar un borrador en este teléfono o descartar tus respuestas.',
+    replaceMessage: 'Ya tienes otro borrador. Si guardas este, reemplaza al anterior.',
+    resumedMessage:
+      'Puedes guardar lo que avanzaste. Si lo descartas, tu borrador queda como estaba.',
+    failedTitle: 'El borrador no se guardó',
+    stay: 'Seguir aquí',
+    unreadableMessage: 'Tienes otro borrador que no abre. Si guardas este, lo reemplaza.',
+  },
+};

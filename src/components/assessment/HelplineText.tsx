@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { isReferencedHelplineId, type ReferencedHelplineId } from '../../domain/helplineReference';
+import { useStores } from '../../hooks/useAppContext';
+import { useHelplinePhone } from '../../hooks/useHelplinePhone';
+import { InlineLink } from '../InlineLink';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+function HelplineLink({ helplineId }: { helplineId: ReferencedHelplineId }): ReactNode {
+  const { call } = useStores();
+  const phone = useHelplinePhone(helplineId);
+  return (
+    <InlineLink onPress={() => call.dialPhone(phone)}>
+      {phone.replaceAll(' ', NO_BREAK_SPACE)}
+    </InlineLink>
+  );
+}
+
+/** Goes inside a text component. A reference such as `[linea-106]` becomes a tappable number. */
+export function HelplineText({ text }: { text: string }): ReactNode {
+  return text
+    .split(/\[(linea-\w+)\]/)
+    .map((part, index) =>
+      isReferencedHelplineId(part) ? <HelplineLink key={index} helplineId={part} /> : part,
+    );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+
+import type { AnswerValue } from '../../domain/assessment';
+import type { Question } from '../../domain/questions';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { AnswerOptions } from './AnswerOptions';
+import { QuestionCard } from './QuestionCard';
+import { QuestionProgress } from './QuestionProgress';
+
+type Props = {
+  title: string;
+  question: Question;
+  questionIndex: number;
+  questionCount: number;
+  selectedValue: AnswerValue | null;
+  onSelect(value: AnswerValue): void;
+  onPrevious(): void;
+  onNext(): void;
+  onLeave(): void;
+  onSaveDraft?(): void;
+};
+
+export function QuestionStep({
+  title,
+  question,
+  questionIndex,
+  questionCount,
+  selectedValue,
+  onSelect,
+  onPrevious,
+  onNext,
+  onLeave,
+  onSaveDraft,
+}: Props): ReactNode {
+  const { t } = useTranslation('assessment');
+  const scrollRef = useRef<ScrollView>(null);
+  const { fontScale } = useWindowDimensions();
+  // On a short screen the options join the fixed footer, unless large text would make it too tall.
+  const isCompact = useIsShortScreen() && fontScale <= MAX_CHROME_FONT_SCALE;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [questionIndex]);
+
+  const options = (
+    <AnswerOptions
+      question={question}
+      selectedValue={selectedValue}
+      isCompact={isCompact}
+      onSelect={onSelect}
+    />
+  );
+  const footer = (
+    <>
+      {isCompact && options}
+      <View style={styles.buttons}>
+        <Button
+          variant="outlined"
+          label={t('question.previous')}
+          onPress={onPrevious}
+          style={styles.previous}
+        />
+        <Button
+          label={t(questionIndex === questionCount - 1 ? 'question.finish' : 'question.next')}
+          isDisabled={selectedValue === null}
+          onPress={onNext}
+          style={styles.next}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen title={title} onBack={onLeave} scrollRef={scrollRef} footer={footer}>
+      <QuestionProgress
+        questionIndex={questionIndex}
+        questionCount={questionCount}
+        onSaveDraft={onSaveDraft}
+      />
+      <QuestionCard key={question.id} question={question} isCompact={isCompact} />
+      {!isCompact && options}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  previous: { minWidth: '32%' },
+  next: { flex: 1 },
+});
