@@ -31,6 +31,55 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /geocode:
+    get:
+      operationId: geocode
+      description: 'Base of the endpoints whose query reveals a location: rate-limited
+        and never cached.'
+      summary: Finds a typed address, corner, barrio, localidad or station.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+          minLength: 1
+        description: An address, corner, barrio, localidad or TransMilenio station
+          in Bogotá.
+        required: true
+      tags:
+      - geocode
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeocodeResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -50,6 +99,78 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /route:
+    get:
+      operationId: getRoute
+      description: Returns a route that departs now. A transit route without a `transit`
+        step is a walk.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          example: 4.5981,-74.0760
+        description: Origin, as LAT,LON.
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - es
+          - en
+          type: string
+          default: es
+          minLength: 1
+      - in: query
+        name: mode
+        schema:
+          enum:
+          - walk
+          - drive
+          - transit
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          example: 4.5981,-74.0760
+        description: Destination, as LAT,LON.
+        required: true
+      tags:
+      - route
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Route'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalid_parameter`'
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`outside_coverage` or `no_route`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`'
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`geodata_unavailable`'
 components:
   schemas:
     Day:
@@ -109,6 +230,60 @@ components:
       required:
       - code
       - message
+    GeocodeMatch:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        label:
+          type: string
+          description: 'What was understood, in Spanish, such as `Carrera 24 # 18-90
+            Sur`.'
+        precision:
+          allOf:
+          - $ref: '#/components/schemas/Precision'
+          description: '`intersection`: measured from a mapped corner. `interpolated`:
+            estimated from nearby corners. `area`: one point for a barrio, localidad
+            or station.'
+      required:
+      - label
+      - lat
+      - lon
+      - precision
+    GeocodeResult:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        label:
+          type: string
+          description: 'What was understood, in Spanish, such as `Carrera 24 # 18-90
+            Sur`.'
+        precision:
+          allOf:
+          - $ref: '#/components/schemas/Precision'
+          description: '`intersection`: measured from a mapped corner. `interpolated`:
+            estimated from nearby corners. `area`: one point for a barrio, localidad
+            or station.'
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/GeocodeMatch'
+          description: Other readings of an ambiguous query, the likeliest first.
+      required:
+      - alternatives
+      - label
+      - lat
+      - lon
+      - precision
     GeocoderHealth:
       type: object
       properties:
@@ -296,6 +471,12 @@ components:
       properties:
         en:
           $ref: '#/components/schemas/InstitutionTranslation'
+    Mode:
+      enum:
+      - walk
+      - drive
+      - transit
+      type: string
     OpeningPeriod:
       type: object
       properties:
@@ -315,6 +496,12 @@ components:
       - closes
       - days
       - opens
+    Precision:
+      enum:
+      - intersection
+      - interpolated
+      - area
+      type: string
     ProtectionScope:
       enum:
       - family
@@ -334,9 +521,11 @@ components:
           type: string
         subtitle:
           type: string
+          nullable: true
           maxLength: 32
         summary:
           type: string
+          nullable: true
         body:
           type: string
           description: Markdown.
@@ -355,6 +544,7 @@ components:
           type: integer
         icon:
           type: string
+          nullable: true
           description: Ionicons name.
           pattern: ^[-a-zA-Z0-9_]+$
         purposes:
@@ -372,6 +562,7 @@ components:
         sourcesDate:
           type: string
           nullable: true
+          description: YYYY-MM-DD, YYYY-MM or YYYY.
         translations:
           $ref: '#/components/schemas/RightsTopicTranslations'
       required:
@@ -396,9 +587,11 @@ components:
           type: string
         subtitle:
           type: string
+          nullable: true
           maxLength: 32
         summary:
           type: string
+          nullable: true
         body:
           type: string
           description: Markdown.
@@ -422,6 +615,55 @@ components:
       properties:
         en:
           $ref: '#/components/schemas/RightsTopicTranslation'
+    Route:
+      type: object
+      properties:
+        distanceM:
+          type: integer
+        durationS:
+          type: integer
+          description: An estimate, for a departure now.
+        geometry:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          description: '`[lon, lat]` pairs.'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteStep'
+      required:
+      - distanceM
+      - durationS
+      - geometry
+      - steps
+    RouteStep:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/Mode'
+        instruction:
+          type: string
+        distanceM:
+          type: integer
+        durationS:
+          type: integer
+          description: For a transit step, includes the wait.
+        transit:
+          allOf:
+          - $ref: '#/components/schemas/TransitRide'
+          nullable: true
+      required:
+      - distanceM
+      - durationS
+      - instruction
+      - kind
+      - transit
     RoutingHealth:
       type: object
       properties:
@@ -452,3 +694,26 @@ components:
       required:
       - date
       - name
+    TransitRide:
+      type: object
+      properties:
+        line:
+          type: string
+          description: The code on the vehicle's sign, such as `B10`.
+        headsign:
+          type: string
+          nullable: true
+          description: The destination on the sign.
+        boardingStop:
+          type: string
+        alightingStop:
+          type: string
+        stopCount:
+          type: integer
+          description: Stops after boarding, the last one included.
+      required:
+      - alightingStop
+      - boardingStop
+      - headsign
+      - line
+      - stopCount

@@ -1,8 +1,10 @@
 """Settings from the environment or `server/.env`. The defaults are those of production."""
 
+import re
 from pathlib import Path
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 from django.core.management.utils import get_random_secret_key
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -24,6 +26,8 @@ ROUTING_TILES_DIRECTORY = Path(
 )
 # Requests to /geocode and /route per client address and worker process. Empty disables the limit.
 RATE_LIMIT: str = env.str("RATE_LIMIT", default="" if DEBUG else "600/minute")
+if RATE_LIMIT and not re.fullmatch(r"\d+/(second|minute|hour|day)", RATE_LIMIT):
+    raise ImproperlyConfigured(f"RATE_LIMIT is {RATE_LIMIT!r}; expected a form such as 600/minute.")
 # Reverse proxies in front of gunicorn, each of which appends to X-Forwarded-For.
 TRUSTED_PROXY_COUNT: int = env.int("TRUSTED_PROXY_COUNT", default=1)
 
@@ -53,6 +57,14 @@ DATABASES["default"].setdefault("CONN_MAX_AGE", 0 if DEBUG else 600)
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# The rate limit's counters. They stay in the worker's memory.
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 10_000},
+    }
+}
 
 TIME_ZONE = "America/Bogota"
 USE_I18N = False
@@ -95,8 +107,9 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "Day": "directory.hours.periods.ALL_DAYS",
+        "Mode": ["walk", "drive", "transit"],
         "ProtectionScope": "directory.serializers.PROTECTION_SCOPES",
-        "Purpose": "directory.serializers.PURPOSES",
+        "Purpose": "directory.fields.PURPOSES",
     },
 }
 

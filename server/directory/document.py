@@ -8,8 +8,8 @@ from datetime import UTC, date, datetime, time
 from holidays import country_holidays
 from rest_framework.renderers import JSONRenderer
 
+from directory.fields import parse_partial_date
 from directory.serializers import DirectorySerializer, Record
-from directory.validators import parse_partial_date
 
 # A fixed range, so that the version of equal content does not depend on the current date.
 HOLIDAY_YEARS = range(2026, 2041)

@@ -1,65 +1,33 @@
 """The schema of `directory.json`: it validates imports, renders the file and documents the API."""
 
-from collections.abc import Callable
 from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
 
+from directory.fields import (
+    LATITUDE_BOUNDS,
+    LONGITUDE_BOUNDS,
+    CoordinateField,
+    InstitutionNameField,
+    KeypadDigitsField,
+    ParsedField,
+    PartialDateField,
+    PurposeListField,
+    TextListField,
+)
 from directory.hours.periods import ALL_DAYS
 from directory.phones import format_phone, parse_phone, parse_whatsapp_number
-from directory.validators import validate_coordinates, validate_not_shelter, validate_partial_date
 
-PURPOSES = ["information", "health", "protection", "justice"]
 PROTECTION_SCOPES = ["family", "non_family"]
 TIME_PATTERN = r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$"
 
 type Record = dict[str, Any]
 
 
-class ParsedField(serializers.CharField):
-    """Text that `parse` normalizes, or rejects with a `ValueError`."""
-
-    def __init__(self, parse: Callable[[str], str], **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.parse = parse
-
-    def to_internal_value(self, data: Any) -> str:
-        try:
-            return self.parse(super().to_internal_value(data))
-        except ValueError as error:
-            raise serializers.ValidationError(str(error)) from error
-
-
-class KeypadDigitsField(serializers.RegexField):
-    """A menu option or an extension, keyed in after the call connects."""
-
-    default_error_messages = {"invalid": "Expected one number of 1 to 6 digits."}
-
-    def __init__(self) -> None:
-        super().__init__(r"^[0-9]{1,6}$", allow_null=True)
-
-
-class TextListField(serializers.ListField):
-    child = serializers.CharField()
-
-
-class PurposeListField(serializers.ListField):
-    child = serializers.ChoiceField(
-        PURPOSES,
-        error_messages={
-            "invalid_choice": f"Unknown purpose '{{input}}'. Expected {', '.join(PURPOSES)}."
-        },
-    )
-
-
 class SourceSerializer(serializers.Serializer[Record]):
     name = serializers.CharField()
-    date = serializers.CharField(
-        allow_null=True,
-        validators=[validate_partial_date],
-        help_text="YYYY-MM-DD, YYYY-MM or YYYY.",
-    )
+    date = PartialDateField()
 
 
 class OpeningPeriodSerializer(serializers.Serializer[Record]):
@@ -84,13 +52,13 @@ class InstitutionTranslationsSerializer(serializers.Serializer[Record]):
 
 class InstitutionSerializer(serializers.Serializer[Record]):
     id = serializers.SlugField()
-    name = serializers.CharField(validators=[validate_not_shelter])
+    name = InstitutionNameField()
     category = serializers.SlugField(allow_null=True)
     purposes = PurposeListField()
     address = serializers.CharField()
     locality = serializers.CharField(allow_null=True)
-    lat = serializers.FloatField(allow_null=True)
-    lon = serializers.FloatField(allow_null=True)
+    lat = CoordinateField(LATITUDE_BOUNDS, other_axis_bounds=LONGITUDE_BOUNDS)
+    lon = CoordinateField(LONGITUDE_BOUNDS, other_axis_bounds=LATITUDE_BOUNDS)
     phone = ParsedField(parse_phone, allow_null=True, help_text="Dialable digits.")
     phoneMenuOption = KeypadDigitsField()
     phoneExtension = KeypadDigitsField()
@@ -103,14 +71,15 @@ class InstitutionSerializer(serializers.Serializer[Record]):
     translations = InstitutionTranslationsSerializer()
 
     def validate(self, attrs: Record) -> Record:
-        validate_coordinates(attrs["lat"], attrs["lon"])
+        if (attrs["lat"] is None) != (attrs["lon"] is None):
+            raise serializers.ValidationError({"lat": "Set both lat and lon, or neither."})
         return attrs
 
 
 class RightsTopicTranslationSerializer(serializers.Serializer[Record]):
     title = serializers.CharField()
-    subtitle = serializers.CharField(allow_blank=True, max_length=32)
-    summary = serializers.CharField(allow_blank=True)
+    subtitle = serializers.CharField(allow_null=True, max_length=32)
+    summary = serializers.CharField(allow_null=True)
     body = serializers.CharField(help_text="Markdown.")
     keywords = TextListField()
     sources = TextListField()
@@ -123,11 +92,11 @@ class RightsTopicTranslationsSerializer(serializers.Serializer[Record]):
 class RightsTopicSerializer(RightsTopicTranslationSerializer):
     id = serializers.SlugField()
     order = serializers.IntegerField()
-    icon = serializers.SlugField(help_text="Ionicons name.")
+    icon = serializers.SlugField(allow_null=True, help_text="Ionicons name.")
     purposes = PurposeListField()
     protectionScopes = serializers.ListField(child=serializers.ChoiceField(PROTECTION_SCOPES))
     relatedTopicIds = TextListField()
-    sourcesDate = serializers.CharField(allow_null=True, validators=[validate_partial_date])
+    sourcesDate = PartialDateField()
     translations = RightsTopicTranslationsSerializer()
 
 

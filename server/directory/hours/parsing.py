@@ -28,9 +28,9 @@ SCHEDULE = rf"({DAYS}) ({TIME_RANGES})"
 def parse_hours(text: str) -> list[OpeningPeriod]:
     """Raises `ValueError` if `text` is unrecognized or ambiguous."""
     normalized = _normalize_text(text)
-    if normalized == "24 horas":
+    if normalized in {"24 horas", "24/7"}:
         normalized = "todos los dias 24 horas"
-    if times_first := re.fullmatch(rf"({TIME_RANGES}) ({DAYS})", normalized):
+    if times_first := re.fullmatch(rf"({TIME_RANGES})(?: a)? ({DAYS})", normalized):
         normalized = f"{times_first[2]} {times_first[1]}"
     if not re.fullmatch(rf"{SCHEDULE}(?: {SCHEDULE})*", normalized):
         raise ValueError(f"Cannot parse {text!r}. Expected a form such as {EXAMPLES}.")

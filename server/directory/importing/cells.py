@@ -19,6 +19,7 @@ SPANISH_MONTHS = [
     "nov",
     "dic",
 ]
+YEAR_FIRST_DATE = re.compile(r"\d{4}/\d{2}/\d{2}")
 LOCAL_DATE = re.compile(r"(\d{1,2})[/.-](\d{1,2})[/.-](?:20)?(\d{2})")
 # Excel rewrites `2025-07` as `jul-25`.
 LOCAL_MONTH = re.compile(rf"({'|'.join(SPANISH_MONTHS)})t?\.?-(\d{{2}})", re.IGNORECASE)
@@ -53,6 +54,8 @@ def normalize_dates(column: list[str]) -> list[str | None]:
         if (match := LOCAL_DATE.fullmatch(cell)) and has_day_first != has_month_first:
             day, month = (match[1], match[2]) if has_day_first else (match[2], match[1])
             return f"20{match[3]}-{month:0>2}-{day:0>2}"
+        if YEAR_FIRST_DATE.fullmatch(cell):
+            return cell.replace("/", "-")
         return cell or None
 
     return [normalize_date(cell) for cell in column]

@@ -4,7 +4,6 @@ import csv
 import io
 import re
 from dataclasses import dataclass
-from itertools import zip_longest
 from pathlib import Path
 
 from directory.importing.errors import ContentError, ErrorCollector
@@ -13,6 +12,8 @@ from directory.importing.records import ENGLISH_PATH, FieldPath, format_snake_ca
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE = 20
+# What a failed formula leaves in a cell, such as #N/A, #REF! or #¿NOMBRE?
+FORMULA_ERROR = re.compile(r"#N/[AD]|#[¡¿]?[A-Z/0]+[!?]")
 
 
 @dataclass(frozen=True)
@@ -52,25 +53,20 @@ def _read_rows(path: Path, columns: list[str], errors: ErrorCollector) -> list[C
 
     header = ["_".join(name.lower().split()) for name in next(reader)]
     _check_header(header, columns, location=f"{path.name}, row {header_index + 1}")
-    min_cell_count = max(header.index(column) for column in columns) + 1
+    values_by_row_number = {
+        row_number: [value.replace("\N{NO-BREAK SPACE}", " ").strip() for value in values]
+        for row_number, values in enumerate(reader, start=header_index + 2)
+        if "".join(values).strip()
+    }
+    if not values_by_row_number:
+        raise ContentError(f"{path.name}: The file has no data rows.")
 
     rows = []
-    for row_number, raw_values in enumerate(reader, start=header_index + 2):
-        values = [value.strip() for value in raw_values]
-        if not any(values):
-            continue
-        cells = list(zip_longest(header, values, fillvalue=""))
-        has_surplus_cell = any(value and not name for name, value in cells[min_cell_count:])
-        if len(values) < min_cell_count or has_surplus_cell:
-            errors.add_error(
-                f"{path.name}, row {row_number}",
-                f"The row's {len(values)} cells do not match the header. "
-                f"Check for an unquoted {delimiter!r} or an unclosed quotation mark.",
-            )
-        else:
-            rows.append(CsvRow(path.name, row_number, dict(cells)))
-    if not rows:
-        raise ContentError(f"{path.name}: The file has no data rows.")
+    for row_number, values in values_by_row_number.items():
+        row = CsvRow(path.name, row_number, dict(zip(header, values, strict=False)))
+        with errors.collect_errors():
+            _check_row(row, columns, surplus_values=values[len(header) :])
+            rows.append(row)
     return rows
 
 
@@ -88,3 +84,15 @@ def _check_header(header: list[str], columns: list[str], location: str) -> None:
         raise ContentError(f"{location}: Missing columns: {', '.join(missing_columns)}.")
     if repeated_columns := [column for column in columns if header.count(column) > 1]:
         raise ContentError(f"{location}: Repeated columns: {', '.join(repeated_columns)}.")
+
+
+def _check_row(row: CsvRow, columns: list[str], surplus_values: list[str]) -> None:
+    if any(surplus_values) or any(column not in row.cells for column in columns):
+        raise ContentError(
+            f"{row.locate_field(())}: The cell count differs from the header's. "
+            "Check for an unquoted delimiter or an unclosed quotation mark."
+        )
+    for column in columns:
+        if FORMULA_ERROR.fullmatch(row.cells[column]):
+            location = row.locate_field((column,))
+            raise ContentError(f"{location}: {row.cells[column]} is a spreadsheet formula error.")

@@ -25,9 +25,9 @@ DEFAULTS_BY_SECTION: dict[str, Record] = {
         "translations": {},
     },
     "topics": {
-        "subtitle": "",
-        "summary": "",
-        "icon": "document-text-outline",
+        "subtitle": None,
+        "summary": None,
+        "icon": None,
         "keywords": [],
         "sources": [],
         "sourcesDate": None,

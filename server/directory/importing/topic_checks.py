@@ -15,12 +15,11 @@ from directory.serializers import Record
 SCREEN_NAMES = {"helplines", "safety-plan", "self-check", "settings", "support-network"}
 UNSUPPORTED_NODE_TYPES = {"image", "html_block", "html_inline", "table"}
 PHONE_LINK = re.compile(r"(?:tel:|https://wa\.me/)(.*)")
-# Seven or more digits, or a short code after a word that introduces one. "Ley 1257" is neither.
-PHONE_IN_TEXT = re.compile(
-    r"(\d(?:[ ()-]{0,2}\d){6,})"
-    r"|\b(?:l[ií]nea|line|llam\w+ al|marc\w+(?: al| el)?|call|dial) (1\d\d)\b",
-    re.IGNORECASE,
-)
+# Seven or more digits, other than a range of years.
+LONG_NUMBER = r"\b(?!(?:19|20)\d\d-20\d\d\b)(\d(?:[ ()-]{0,2}\d){6,})"
+# A short code needs a preceding word that tells it from the number of an article.
+SHORT_NUMBER = r"\b(?:l[ií]nea|line|llam\w+ al|marc\w+(?: al| el)?|call|dial) (1\d\d)\b"
+PHONE_IN_TEXT = re.compile(f"{LONG_NUMBER}|{SHORT_NUMBER}", re.IGNORECASE)
 MARKDOWN_PARSER = MarkdownIt().enable("table")
 
 
@@ -56,7 +55,7 @@ def check_topic(topic: SourceRecord, allowed: AllowedReferences, errors: ErrorCo
         texts_by_path[ENGLISH_PATH] = english
     for path, texts in texts_by_path.items():
         for field_name in ("subtitle", "summary", "body"):
-            for message in _find_markdown_errors(texts[field_name], allowed):
+            for message in _find_markdown_errors(texts[field_name] or "", allowed):
                 errors.add_error(topic.locate_field((*path, field_name)), message)
 
 

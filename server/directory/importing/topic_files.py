@@ -48,10 +48,12 @@ def _read_topic_file(path: Path) -> Record:
         reason = " ".join(str(error).split())
         raise ContentError(f"{path.name}: Invalid front matter: {reason}") from error
 
-    topic = {name: metadata[key] for key, name in FIELD_NAMES_BY_KEY.items() if key in metadata}
-    # YAML reads an unquoted 2026-10-01 as a date.
-    if topic.get("sourcesDate"):
-        topic["sourcesDate"] = str(topic["sourcesDate"])
+    # A key without a value counts as missing.
+    topic = {
+        name: metadata[key]
+        for key, name in FIELD_NAMES_BY_KEY.items()
+        if metadata.get(key) is not None
+    }
     return {**topic, "body": body}
 
 

@@ -1,4 +1,6 @@
+import sys
 from argparse import ArgumentParser
+from io import TextIOWrapper
 from pathlib import Path
 from typing import Any
 
@@ -43,6 +45,9 @@ class Command(BaseCommand):
 
     def preview_content(self, content: Content) -> None:
         body = render_directory(content.directory, get_latest_source_time(content.directory))
+        # JSON is UTF-8 whatever the locale.
+        if isinstance(sys.stdout, TextIOWrapper):
+            sys.stdout.reconfigure(encoding="utf-8")
         self.stdout.write(body.decode())
         try:
             report = format_changes(compare_with_publication(get_publication(), body))
