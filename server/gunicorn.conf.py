@@ -10,6 +10,8 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Threads keep /directory.json and /geocode responsive while a route is computed.
 worker_class = "gthread"
 threads = 8
+# The maximum, so that an over-long parameter reaches the view, whose 400 names it.
+limit_request_line = 8190
 control_socket_disable = True
 
 logconfig_dict = {

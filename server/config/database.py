@@ -5,15 +5,20 @@ from django.db import OperationalError, connection
 from psycopg import sql
 
 
+def connect_to_maintenance_database() -> psycopg.Connection:
+    """Connects to the `postgres` database of the server in `DATABASE_URL`."""
+    parameters = connection.get_connection_params()
+    parameters["dbname"] = "postgres"
+    return psycopg.connect(**parameters, autocommit=True)
+
+
 def create_database_if_missing() -> None:
     try:
         connection.ensure_connection()
     except OperationalError:
         # libpq gives no error code for a missing database, so the catalog is queried.
         name = connection.settings_dict["NAME"]
-        parameters = connection.get_connection_params()
-        parameters["dbname"] = "postgres"
-        with psycopg.connect(**parameters, autocommit=True) as server:
+        with connect_to_maintenance_database() as server:
             if server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
                 raise
             server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))

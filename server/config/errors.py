@@ -3,6 +3,7 @@
 import logging
 from typing import Any
 
+from django.core.exceptions import TooManyFieldsSent
 from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import serializers
@@ -34,6 +35,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response:
     """REST framework's `EXCEPTION_HANDLER`."""
     if isinstance(exception, OperationalError | InterfaceError):
         exception = ApiError(503, "database_unavailable", "The database is unavailable.")
+    elif isinstance(exception, TooManyFieldsSent):
+        exception = ApiError(400, "invalid_parameter", "The query has too many parameters.")
 
     response = exception_handler(exception, context)
     if response is None:
@@ -50,7 +53,7 @@ def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonRespon
     return JsonResponse({"code": "bad_request", "message": message}, status=400)
 
 
-def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+def handle_not_found(request: HttpRequest) -> JsonResponse:
     return JsonResponse({"code": "unknown_path", "message": "No such endpoint."}, status=404)
 
 

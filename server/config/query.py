@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from django.core.exceptions import TooManyFieldsSent
 from rest_framework.request import Request
 from rest_framework.serializers import Serializer
 
@@ -21,11 +20,7 @@ def validate_query(request: Request, serializer_class: type[Serializer[Any]]) ->
 
     Parameters that `serializer_class` does not declare are ignored.
     """
-    try:
-        query = request.query_params
-    except TooManyFieldsSent as error:
-        raise ApiError(400, "invalid_parameter", "The query has too many parameters.") from error
-
+    query = request.query_params
     serializer = serializer_class(data=query.dict())
     for name in map(str, serializer.fields):
         _check_raw_values(name, query.getlist(name))
