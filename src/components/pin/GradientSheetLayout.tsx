@@ -1,0 +1,87 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { gradients, makeStyles, radii, sizes, spacing } from '../../theme';
+
+type Props = {
+  /** Controls to the left of Quick Exit. */
+  headerControls?: ReactNode;
+  /** Shown on the gradient, which takes the height that the sheet leaves. */
+  hero: ReactNode;
+  children: ReactNode;
+  /** Stays in view when large text makes the rest scroll. */
+  footer?: ReactNode;
+  /** For a sheet of text: divides it from the footer, and lets a keyboard scroll it. */
+  hasTextContent?: boolean;
+};
+
+/** A gradient header over a sheet: the frame of first run and of every PIN screen. */
+export function GradientSheetLayout({
+  headerControls,
+  hero,
+  children,
+  footer,
+  hasTextContent = false,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const gutter = useIsCompactHeight() ? spacing.lg : spacing.xxl;
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <View testID="chrome" style={styles.headerControls}>
+          {headerControls}
+        </View>
+      </View>
+      <ScrollView
+        bounces={false}
+        tabIndex={hasTextContent ? 0 : undefined}
+        contentContainerStyle={styles.content}
+      >
+        <LinearGradient colors={gradients.brandReversed} style={styles.hero}>
+          {hero}
+        </LinearGradient>
+        <View style={[styles.sheet, { paddingHorizontal: gutter, paddingTop: gutter }]}>
+          {children}
+        </View>
+      </ScrollView>
+      <View
+        style={[
+          styles.footer,
+          hasTextContent && styles.dividedFooter,
+          { paddingHorizontal: gutter, paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  header: { backgroundColor: gradients.brandReversed[0] },
+  headerControls: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.lg + sizes.quickExitWidth + spacing.sm,
+  },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, paddingBottom: radii.sheet },
+  sheet: {
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    paddingBottom: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  footer: { gap: spacing.sm },
+  dividedFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.outline },
+}));

@@ -1,0 +1,25 @@
+import * as z from 'zod/mini';
+
+import { EMERGENCY_NUMBER_PATTERN } from './settings';
+
+/** Spaces, brackets, dots, dashes, and the invisible direction marks of a copied number. */
+const SEPARATOR_PATTERN = /[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+export type EmergencyNumberError = 'invalidCharacters' | 'invalidLength';
+
+export function normalizeEmergencyNumber(text: string): string {
+  return text.replace(SEPARATOR_PATTERN, '');
+}
+
+/** Outputs the dialable number. Each issue's message is an `EmergencyNumberError`. */
+export const emergencyNumberFormSchema = z.object({
+  emergencyNumber: z
+    .string()
+    .check(
+      z.overwrite(normalizeEmergencyNumber),
+      z.regex(/^\+?\d*$/, 'invalidCharacters' satisfies EmergencyNumberError),
+      z.regex(EMERGENCY_NUMBER_PATTERN, 'invalidLength' satisfies EmergencyNumberError),
+    ),
+});
+
+export type EmergencyNumberForm = z.infer<typeof emergencyNumberFormSchema>;
