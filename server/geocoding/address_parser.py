@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from geocoding.address_tokens import normalize_address
+from geocoding.address_tokens import expand_initials, normalize_address
 from geocoding.streets import Axis, Street, StreetNumber
 
 _AXES_BY_TYPE = {
@@ -30,7 +30,7 @@ _NAMED_AVENUE = re.compile(
 _SEPARATOR = re.compile(rf"(?:(?:{_CONNECTOR}|#) )*")
 _PLATE = re.compile(r"(?:# )?(?P<plate>\d{1,3}) (?!de julio )(?:(?:sur|este|norte) )*")
 # A quadrant typed after the unit, as in "... apto 301 sur".
-_LATE_QUADRANT = re.compile(r"(?:\d|bogota) (sur|este) ")
+_LATE_QUADRANT = re.compile(r"(?<=\d )(sur|este) ")
 
 
 @dataclass(frozen=True)
@@ -69,8 +69,8 @@ class ParsedAddress:
 
 def parse_address(text: str) -> list[ParsedAddress]:
     """Returns every parse of `text`, the most literal first; none if it is not an address."""
-    variants = _expand_ambiguous_initials(normalize_address(text) + " ")
-    parses = (_find_address(variant) for variant in variants)
+    tokens = normalize_address(text) + " "
+    parses = (_find_address(variant) for variant in expand_initials(tokens))
     return list(dict.fromkeys(parse for parse in parses if parse))
 
 
@@ -84,19 +84,6 @@ def parse_street_name(name: str) -> Street | None:
         return None
     is_negative = ("sur" if street.axis is Axis.CALLE else "este") in match[0].split()
     return Street(street.axis, street.number, is_negative, street.is_oblique, street.is_avenue)
-
-
-def _expand_ambiguous_initials(tokens: str) -> list[str]:
-    """N, S and E are suffixes (Carrera 78N) or stand for "número", "sur" and "este"."""
-    variants = [tokens]
-    for initial, word in [(r"n(?= \d)", "#"), ("s", "sur"), ("e", "este")]:
-        if word in tokens.split():
-            continue
-        # An initial cannot be a suffix after a plate or after another suffix.
-        certain = rf"(\d (?:[a-z] )?(?:bis (?:[a-z] )?)?\d+ (?=. (?!\d))|\d [a-z] |sur ){initial} "
-        variants = [re.sub(certain, rf"\1{word} ", variant) for variant in variants]
-        variants += [re.sub(rf" {initial} ", f" {word} ", text, count=1) for text in variants]
-    return list(dict.fromkeys(variants))
 
 
 def _find_address(tokens: str) -> ParsedAddress | None:

@@ -7,14 +7,20 @@ from shapely import Point
 
 from geocoding.address_parser import ParsedAddress
 from geocoding.area_hints import find_hinted_positions
+from geocoding.corners import fetch_exact_corners
 from geocoding.interpretations import (
     OMITTED_SOUTH_PENALTY_M,
     Interpretation,
     generate_interpretations,
 )
-from geocoding.locator import AddressLocation, estimate_address, locate_address
+from geocoding.locator import (
+    INTERPOLATION_PENALTY_M,
+    AddressLocation,
+    estimate_address,
+    locate_address,
+)
 from geocoding.projection import Position
-from geocoding.results import GeocodeMatch
+from geocoding.results import GeocodeMatch, Precision
 
 MAX_AVENUE_DISTANCE_M = 300
 HINT_RADIUS_M = 1500
@@ -48,10 +54,12 @@ def _find_candidates(
 ) -> list[_Candidate]:
     candidates: list[_Candidate] = []
     unmapped_interpretations = []
+    corners = fetch_exact_corners([interpretation.address for interpretation in interpretations])
     for interpretation in interpretations:
+        address = interpretation.address
         mapped_candidates = [
             _build_candidate(interpretation, location, hinted_positions)
-            for location in locate_address(interpretation.address)
+            for location in locate_address(address, corners[address])
             if _is_on_named_avenues(interpretation, location)
         ]
         candidates += mapped_candidates
@@ -60,7 +68,8 @@ def _find_candidates(
 
     for interpretation in sorted(unmapped_interpretations, key=lambda item: item.penalty_m):
         # An estimate is slow, and worth reporting only if it can be the best match.
-        if any(item.penalty_m <= interpretation.penalty_m + 30 for item in candidates):
+        min_penalty_m = interpretation.penalty_m + INTERPOLATION_PENALTY_M
+        if any(candidate.penalty_m <= min_penalty_m for candidate in candidates):
             break
         location = estimate_address(interpretation.address)
         if location and _is_on_named_avenues(interpretation, location):
@@ -87,7 +96,7 @@ def _build_candidate(
         + _measure_avenue_distance_m(interpretation, location)
         + (OUTSIDE_HINT_PENALTY_M if hint_distance_m > HINT_RADIUS_M else 0)
     )
-    label = str(interpretation.address)
+    precision = Precision.INTERPOLATED if interpretation.is_approximate else location.precision
     return _Candidate(
-        GeocodeMatch(position.lat, position.lon, label, location.precision), penalty_m
+        GeocodeMatch(position.lat, position.lon, interpretation.label, precision), penalty_m
     )

@@ -49,18 +49,47 @@ _JOINED_SUFFIXES = re.compile(
     r"([a-z]??)(?:(bis)([a-z]??))?(sur|este)?(sur|este)?"
     rf"({'|'.join(_NUMBER_SIGNS)}|con)?({'|'.join(_STREET_TYPES)})?"
 )
+# A cross street and a plate typed without a separator: "calle 26 # 5783".
+_JOINED_PLATE = re.compile(
+    rf"((?:{'|'.join(_FULL_STREET_TYPES)}) \d+ (?:(?:[a-z#]|bis|sur|este) )*\d{{2,3}})(\d\d)\b"
+)
+# The numbers and suffixes of an address, without its unit: "apto 3 e" holds no initial.
+_SUFFIXES = rf"(?:(?:[a-z#]|bis|sur|este|con|{'|'.join(_FULL_STREET_TYPES)}) )*"
+_HOUSE_NUMBER = re.compile(rf"(?:\d+ {_SUFFIXES}){{2,3}}")
+# Another suffix, or a plate at the end.
+_NO_SUFFIX_FOLLOWS = (
+    r"\d [a-z] |bis [a-z] |sur |este |\d (?:[a-z] )?(?:bis (?:[a-z] )?)?\d+ (?=\D*$)"
+)
 
 
 def normalize_address(text: str) -> str:
     """Returns lower-case tokens (words, numbers and "#") joined by single spaces."""
-    without_ordinal_indicators = re.sub(r"(?<=\d)\s?[ªº°]", " ", text)
+    without_ordinal_indicators = re.sub(r"(?<=\d)\s?[ªº°]", " ", text).replace("ª", "°")
     text = " ".join(fold_text(without_ordinal_indicators).split())
     text = replace_number_words(remove_leading_filler(text))
     for pattern, replacement in _REWRITES:
         text = pattern.sub(replacement, text)
     text = re.sub(r"(?<=\d)\s*([a-z]{2,})", _split_joined_suffixes, text)
     tokens = [_get_canonical_token(token) for token in re.findall(r"[a-z]+|[0-9]+|[#&]", text)]
-    return re.sub(r"#( #)+", "#", " ".join(tokens))
+    return _JOINED_PLATE.sub(r"\1 \2", re.sub(r"#( #)+", "#", " ".join(tokens)))
+
+
+def expand_initials(tokens: str) -> list[str]:
+    """Returns each reading of N, S and E: a suffix (Carrera 78N), or "#", "sur" and "este".
+
+    Every token in `tokens` ends with a space.
+    """
+    house_number = _HOUSE_NUMBER.search(tokens)
+    if not house_number:
+        return [tokens]
+    variants = [house_number[0]]
+    for initial, word in [(r"n(?= \d)", "#"), ("s", "sur"), ("e", "este")]:
+        variants = [
+            re.sub(rf"({_NO_SUFFIX_FOLLOWS}){initial} ", rf"\1{word} ", v) for v in variants
+        ]
+        if word not in variants[0].split():
+            variants += [re.sub(rf" {initial} ", f" {word} ", v, count=1) for v in variants]
+    return [tokens.replace(house_number[0], variant, 1) for variant in dict.fromkeys(variants)]
 
 
 def _split_joined_suffixes(match: re.Match[str]) -> str:

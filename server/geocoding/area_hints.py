@@ -4,13 +4,14 @@ import re
 
 from geocoding.address_parser import ParsedAddress
 from geocoding.models import Area, AreaKind
+from geocoding.name_search import PARTIAL_MATCH_WEIGHT
 from geocoding.place_search import find_areas
 from geocoding.projection import Position, project_coordinate
 
 # Splits "apto 301 barrio kennedy" into the phrases that may be an area's name.
 _PHRASE_SEPARATOR = re.compile(
     r"\d+|#|\b(?:barrio|apto|apt|apartamento|casa(?= \d)|piso|interior|int|torre|bloque|local"
-    r"|oficina|consultorio)\b"
+    r"|oficina|consul\w*)\b"
 )
 MIN_PHRASE_LENGTH = 4
 MAX_PHRASE_COUNT = 3
@@ -28,7 +29,7 @@ def find_hinted_positions(parsed: ParsedAddress) -> list[Position]:
         match.feature
         for phrase in phrases[:MAX_PHRASE_COUNT]
         for match in find_areas(phrase)
-        if not match.is_partial
+        if match.score > PARTIAL_MATCH_WEIGHT
     ]
     localities = [area.locality for area in areas if area.kind == AreaKind.LOCALITY]
     coordinates = [(area.lat, area.lon) for area in areas]

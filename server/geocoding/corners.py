@@ -2,9 +2,12 @@
 
 from typing import NamedTuple
 
+from django.db.models import QuerySet
+
+from geocoding.grid_address import GridAddress
 from geocoding.models import Intersection
 from geocoding.projection import Position
-from geocoding.streets import ORDINALS_PER_NUMBER, Axis, Street
+from geocoding.streets import ORDINALS_PER_NUMBER, Axis
 
 _STREET_COLUMNS = ("ordinal", "is_oblique", "is_avenue", "heading")
 
@@ -26,15 +29,37 @@ class Corner(NamedTuple):
         return Position(self.x_m, self.y_m)
 
 
-def fetch_corners(main: Street, cross: Street, number_radius: int = 0) -> list[Corner]:
-    """Returns the corners within `number_radius` street numbers of both `main` and `cross`."""
-    calle, carrera = (main, cross) if main.axis is Axis.CALLE else (cross, main)
+def fetch_exact_corners(addresses: list[GridAddress]) -> dict[GridAddress, list[Corner]]:
+    """Returns the corners with each address's two street numbers, in one query for each axis."""
+    corners_by_address = {}
+    for main_axis in {address.main.axis for address in addresses}:
+        group = [address for address in addresses if address.main.axis is main_axis]
+        intersections = Intersection.objects.filter(
+            calle_ordinal__in={address.calle.ordinal for address in group},
+            carrera_ordinal__in={address.carrera.ordinal for address in group},
+        )
+        corners = _read_corners(intersections, main_axis)
+        for address in group:
+            ordinals = (address.main.ordinal, address.cross.ordinal)
+            corners_by_address[address] = [
+                item for item in corners if (item.main_ordinal, item.cross_ordinal) == ordinals
+            ]
+    return corners_by_address
+
+
+def fetch_nearby_corners(address: GridAddress, number_radius: int) -> list[Corner]:
+    """Returns the corners within `number_radius` street numbers of both streets of `address`."""
+    calle_ordinal, carrera_ordinal = address.calle.ordinal, address.carrera.ordinal
     radius = number_radius * ORDINALS_PER_NUMBER
     intersections = Intersection.objects.filter(
-        calle_ordinal__range=(calle.ordinal - radius, calle.ordinal + radius),
-        carrera_ordinal__range=(carrera.ordinal - radius, carrera.ordinal + radius),
+        calle_ordinal__range=(calle_ordinal - radius, calle_ordinal + radius),
+        carrera_ordinal__range=(carrera_ordinal - radius, carrera_ordinal + radius),
     )
-    columns = [
-        f"{street.axis.value}_{name}" for street in (main, cross) for name in _STREET_COLUMNS
-    ]
+    return _read_corners(intersections, address.main.axis)
+
+
+def _read_corners(intersections: QuerySet[Intersection], main_axis: Axis) -> list[Corner]:
+    axes = (main_axis, main_axis.perpendicular)
+    columns = [f"{axis.value}_{name}" for axis in axes for name in _STREET_COLUMNS]
+    # Sorted, so that ties resolve the same way on every request.
     return sorted(Corner(*row) for row in intersections.values_list(*columns, "x_m", "y_m"))

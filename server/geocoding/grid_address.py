@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from geocoding.streets import Street
+from geocoding.streets import Axis, Street
 
 
 @dataclass(frozen=True)
@@ -18,3 +18,11 @@ class GridAddress:
         if self.plate is None:
             return f"{main_name} con {self.cross_name or self.cross}"
         return f"{main_name} # {self.cross.number}-{self.plate:02}{self.cross.quadrant_suffix}"
+
+    @property
+    def calle(self) -> Street:
+        return self.main if self.main.axis is Axis.CALLE else self.cross
+
+    @property
+    def carrera(self) -> Street:
+        return self.cross if self.main.axis is Axis.CALLE else self.main

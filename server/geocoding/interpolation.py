@@ -1,23 +1,25 @@
 """Estimates where two streets would cross when the map has no such intersection."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
-from geocoding.corners import Corner, fetch_corners
+from geocoding.corners import Corner, fetch_nearby_corners
+from geocoding.grid_address import GridAddress
 from geocoding.projection import Position
-from geocoding.streets import Street, get_grid_coordinate
+from geocoding.streets import get_grid_coordinate
 
 # In street numbers. The wider search serves the parks, hills and edges of the city.
-SEARCH_RADII = (3, 10)
+SEARCH_RADII = (2, 8)
 ACCEPTABLE_UNCERTAINTY_M = 150
 MAX_UNCERTAINTY_M = 450
 # Expected error for each metre between an estimate and the corners that support it.
 UNCERTAINTY_PER_METRE = 0.25
 # Streets that meet at under 30° give an unstable crossing.
 MIN_CROSSING_SINE = 0.5
-FIT_CORNER_COUNT = 16
+FIT_CORNER_COUNT = 24
+UNCERTAINTY_PER_NUMBER_M = 10
 
 
 @dataclass(frozen=True)
@@ -40,39 +42,55 @@ class _Neighbor:
         return math.hypot(self.main_offset, self.cross_offset)
 
 
-def estimate_corner(main: Street, cross: Street) -> CornerEstimate | None:
-    """Returns the least uncertain estimate, or None if no mapped corner is near enough."""
-    best = None
+def estimate_corner(address: GridAddress) -> CornerEstimate | None:
+    """Returns None if no mapped corners are near enough to support an estimate."""
+    estimate = None
     for radius in SEARCH_RADII:
-        neighbors = _fetch_neighbors(main, cross, radius)
+        neighbors = _fetch_neighbors(address, radius)
         on_main = [neighbor for neighbor in neighbors if neighbor.main_offset == 0]
-        on_main = [n for n in on_main if n.corner.main_is_oblique == main.is_oblique] or on_main
+        on_same_type = [n for n in on_main if n.corner.main_is_oblique == address.main.is_oblique]
         on_cross = [neighbor for neighbor in neighbors if neighbor.cross_offset == 0]
-        estimates = [
-            _extend_streets(on_main, on_cross),
-            _interpolate_along_street(on_main),
+        estimate = _combine_estimates(
+            _extend_streets(on_same_type or on_main, on_cross),
+            _interpolate_along_street(on_same_type or on_main),
             _interpolate_along_street(on_cross),
             _fit_local_grid(neighbors[:FIT_CORNER_COUNT]),
-        ]
-        best = min(filter(None, estimates), key=lambda item: item.uncertainty_m, default=None)
-        if best and best.uncertainty_m <= ACCEPTABLE_UNCERTAINTY_M:
+        )
+        if estimate and estimate.uncertainty_m <= ACCEPTABLE_UNCERTAINTY_M:
             break
-    return best if best and best.uncertainty_m <= MAX_UNCERTAINTY_M else None
+    return estimate if estimate and estimate.uncertainty_m <= MAX_UNCERTAINTY_M else None
 
 
-def _fetch_neighbors(main: Street, cross: Street, radius: int) -> list[_Neighbor]:
-    """Returns the corners within `radius` street numbers, the nearest first."""
-    main_coordinate = get_grid_coordinate(main.ordinal)
-    cross_coordinate = get_grid_coordinate(cross.ordinal)
+def _combine_estimates(*results: CornerEstimate | None) -> CornerEstimate | None:
+    """Returns the least uncertain estimate, moved to the inverse-variance mean of all."""
+    estimates = [estimate for estimate in results if estimate]
+    if not estimates:
+        return None
+    weights = [(estimate.uncertainty_m + 1) ** -2 for estimate in estimates]
+    mean = np.average([estimate.position for estimate in estimates], axis=0, weights=weights)
+    best = min(estimates, key=lambda estimate: estimate.uncertainty_m)
+    return replace(best, position=Position(*mean.tolist()))
+
+
+def _fetch_neighbors(address: GridAddress, radius: int) -> list[_Neighbor]:
+    """Returns the other corners within `radius` street numbers, the nearest first."""
+    main_coordinate = get_grid_coordinate(address.main.ordinal)
+    cross_coordinate = get_grid_coordinate(address.cross.ordinal)
     neighbors = (
         _Neighbor(
             corner,
             main_offset=get_grid_coordinate(corner.main_ordinal) - main_coordinate,
             cross_offset=get_grid_coordinate(corner.cross_ordinal) - cross_coordinate,
         )
-        for corner in fetch_corners(main, cross, radius)
+        for corner in fetch_nearby_corners(address, radius)
     )
-    return sorted(neighbors, key=lambda neighbor: neighbor.grid_distance)
+    others = (neighbor for neighbor in neighbors if neighbor.grid_distance > 0)
+    return sorted(others, key=lambda neighbor: neighbor.grid_distance)
+
+
+def _compute_uncertainty_m(distance_m: float, *supports: _Neighbor) -> float:
+    grid_distance = sum(neighbor.grid_distance for neighbor in supports)
+    return distance_m * UNCERTAINTY_PER_METRE + grid_distance * UNCERTAINTY_PER_NUMBER_M
 
 
 def _extend_streets(on_main: list[_Neighbor], on_cross: list[_Neighbor]) -> CornerEstimate | None:
@@ -87,7 +105,8 @@ def _extend_streets(on_main: list[_Neighbor], on_cross: list[_Neighbor]) -> Corn
     advance_m = (dx * math.sin(cross.cross_heading) - dy * math.cos(cross.cross_heading)) / sine
     position = main.position.translate(main.main_heading, advance_m)
     extension_m = abs(advance_m) + math.dist(position, cross.position)
-    return CornerEstimate(position, main.main_heading, extension_m * UNCERTAINTY_PER_METRE)
+    uncertainty_m = _compute_uncertainty_m(extension_m, on_main[0], on_cross[0])
+    return CornerEstimate(position, main.main_heading, uncertainty_m)
 
 
 def _interpolate_along_street(on_street: list[_Neighbor]) -> CornerEstimate | None:
@@ -101,7 +120,7 @@ def _interpolate_along_street(on_street: list[_Neighbor]) -> CornerEstimate | No
     position = Position(
         start.x_m + (end.x_m - start.x_m) * fraction, start.y_m + (end.y_m - start.y_m) * fraction
     )
-    uncertainty_m = math.dist(start, end) * UNCERTAINTY_PER_METRE
+    uncertainty_m = 2 * _compute_uncertainty_m(math.dist(start, end), before, after)
     return CornerEstimate(position, on_street[0].corner.main_heading, uncertainty_m)
 
 
@@ -119,5 +138,7 @@ def _fit_local_grid(neighbors: list[_Neighbor]) -> CornerEstimate | None:
     residual_m = float(np.linalg.norm(offsets @ coefficients - positions, axis=1).mean())
     nearest = neighbors[0].corner
     # Neither street supports this estimate, so the distance counts for both.
-    uncertainty_m = residual_m + 2 * math.dist(position, nearest.position) * UNCERTAINTY_PER_METRE
+    uncertainty_m = residual_m + _compute_uncertainty_m(
+        2 * math.dist(position, nearest.position), *neighbors[:2]
+    )
     return CornerEstimate(position, nearest.main_heading, uncertainty_m)

@@ -18,11 +18,18 @@ from geocoding.address_parser import (
     parse_street_name,
 )
 from geocoding.avenues import find_avenue_sections
+from geocoding.former_numbering import convert_former_address
 from geocoding.grid_address import GridAddress
 from geocoding.streets import Axis, Street
 
-OMITTED_SOUTH_PENALTY_M = 150
-OMITTED_EAST_PENALTY_M = 250
+OMITTED_SOUTH_PENALTY_M = 300
+OMITTED_EAST_PENALTY_M = 350
+UNUSUAL_AXIS_PENALTY_M = 40
+MAP_GAP_PENALTY_M = 60
+MAP_GAP_MARGIN_M = 700
+FORMER_NUMBERING_PENALTY_M = 30
+# Without a street type these numbers usually name a carrera, and all others a calle.
+WELL_KNOWN_CARRERAS = frozenset({7, 9, 10, 11, 15, 19, 27, 30, 50, 68})
 
 
 @dataclass(frozen=True)
@@ -30,8 +37,10 @@ class Interpretation:
     """`address` is valid only near each of `extents`, the named avenues' sections."""
 
     address: GridAddress
+    label: str
     penalty_m: float
     extents: list[BaseGeometry]
+    is_approximate: bool = False
 
 
 @dataclass(frozen=True)
@@ -48,13 +57,21 @@ def generate_interpretations(parsed: ParsedAddress) -> Iterator[Interpretation]:
     for main, cross in product(main_options, cross_options):
         if main.street.axis is cross.street.axis:
             continue
-        yield Interpretation(
-            address=GridAddress(
-                main.street, cross.street, parsed.plate, main.avenue_name, cross.avenue_name
-            ),
-            penalty_m=main.penalty_m + cross.penalty_m,
-            extents=[option.extent for option in (main, cross) if option.extent],
+        address = GridAddress(
+            main.street, cross.street, parsed.plate, main.avenue_name, cross.avenue_name
         )
+        penalty_m = main.penalty_m + cross.penalty_m
+        extents = [option.extent for option in (main, cross) if option.extent]
+        label = str(address)
+        if isinstance(parsed.main, NumberedStreet) and parsed.main.axis is None:
+            # A bare number, as in "la 80 con 68", most likely names an avenue.
+            address = replace(address, main=replace(main.street, is_avenue=True))
+        yield Interpretation(address, label, penalty_m, extents)
+        if penalty_m == 0 and (current_address := convert_former_address(address)):
+            label = f"{label} (nomenclatura antigua)"
+            yield Interpretation(
+                current_address, label, FORMER_NUMBERING_PENALTY_M, extents, is_approximate=True
+            )
 
 
 def _generate_options(mention: StreetMention, parsed: ParsedAddress) -> Iterator[_StreetOption]:
@@ -65,11 +82,24 @@ def _generate_options(mention: StreetMention, parsed: ParsedAddress) -> Iterator
 
 def _generate_avenue_options(avenue: NamedAvenue, parsed: ParsedAddress) -> Iterator[_StreetOption]:
     sections = find_avenue_sections(avenue.name)
-    for section in sections:
-        street = parse_street_name(section.street_name)
-        if street and (street.is_negative or not _has_quadrant(parsed, street.axis)):
-            extent = shapely.from_wkb(bytes(section.extent))
-            yield _StreetOption(street, avenue_name=section.name, extent=extent)
+    options = [
+        _StreetOption(street, 0, sections[0].name, shapely.from_wkb(bytes(section.extent)))
+        for section in sections
+        if (street := parse_street_name(section.street_name))
+    ]
+    if not options:
+        return
+    longest = options[0]
+    # The longest section's number bridges gaps in the map, such as central Avenida Caracas.
+    hull = shapely.GeometryCollection([option.extent for option in options]).convex_hull
+    options.append(
+        replace(longest, penalty_m=MAP_GAP_PENALTY_M, extent=hull.buffer(MAP_GAP_MARGIN_M))
+    )
+    for option in options:
+        if _has_quadrant(parsed, option.street.axis) and not option.street.is_negative:
+            continue
+        is_usual_axis = option.street.axis is longest.street.axis
+        yield option if is_usual_axis else replace(option, penalty_m=UNUSUAL_AXIS_PENALTY_M)
 
 
 def _generate_numbered_options(
@@ -80,14 +110,17 @@ def _generate_numbered_options(
             axis, mention.number, is_oblique=mention.is_oblique, is_avenue=mention.is_avenue
         )
         negative_street = replace(street, is_negative=True)
+        is_usual_axis = (axis is Axis.CARRERA) == (mention.number.value in WELL_KNOWN_CARRERAS)
+        is_untyped_main = mention is parsed.main and mention.axis is None
+        penalty_m = UNUSUAL_AXIS_PENALTY_M if is_untyped_main and not is_usual_axis else 0
         if _has_quadrant(parsed, axis):
-            yield _StreetOption(negative_street)
+            yield _StreetOption(negative_street, penalty_m)
             continue
-        yield _StreetOption(street)
+        yield _StreetOption(street, penalty_m)
         if axis is Axis.CARRERA:
-            yield _StreetOption(negative_street, OMITTED_EAST_PENALTY_M)
+            yield _StreetOption(negative_street, penalty_m + OMITTED_EAST_PENALTY_M)
         elif not parsed.is_north:
-            yield _StreetOption(negative_street, OMITTED_SOUTH_PENALTY_M)
+            yield _StreetOption(negative_street, penalty_m + OMITTED_SOUTH_PENALTY_M)
 
 
 def _has_quadrant(parsed: ParsedAddress, axis: Axis) -> bool:

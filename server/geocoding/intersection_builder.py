@@ -117,7 +117,7 @@ def _build_intersection(crossing: _Crossing, neighbors: list[_Crossing]) -> Inte
 
 
 def _compute_heading(crossing: _Crossing, neighbors: list[_Crossing], axis: Axis) -> float:
-    """Returns the direction of the `axis` street in which most cross streets' numbers grow."""
+    """Returns the direction of the `axis` street in which most cross streets' ordinals grow."""
     dx, dy = _compute_tangent(crossing.lines[axis], crossing.position)
     cross_axis = axis.perpendicular
     cross_ordinal = crossing.ordinals[cross_axis]
@@ -129,7 +129,7 @@ def _compute_heading(crossing: _Crossing, neighbors: list[_Crossing], axis: Axis
             alignment += advance if difference > 0 else -advance
     # Without neighbours, the city-wide rule applies: ordinals grow westwards and northwards.
     alignment = alignment or (-dx if axis is Axis.CALLE else dy)
-    return math.atan2(dy, dx) if alignment * cross_ordinal > 0 else math.atan2(-dy, -dx)
+    return math.atan2(dy, dx) if alignment > 0 else math.atan2(-dy, -dx)
 
 
 def _compute_tangent(line: LineString, position: Position) -> tuple[float, float]:

@@ -58,7 +58,8 @@ class Intersection(models.Model):
     """The crossing of a calle or diagonal with a carrera or transversal.
 
     Ordinals are those of `streets.Street`, and `x_m` and `y_m` those of `projection`. A heading
-    is the direction in which the street's house numbers grow, in radians anticlockwise from east.
+    is a street's direction towards higher cross-street ordinals, in radians anticlockwise from
+    east.
     """
 
     calle_ordinal = models.IntegerField()
