@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { InstitutionFilter } from '../../domain/institutionFilter';
+import { spacing } from '../../theme';
+import { IconButton } from '../IconButton';
+import { SearchField } from '../SearchField';
+import { SegmentedControl } from '../SegmentedControl';
+import { FilterChips } from './FilterChips';
+import { OriginControl } from './OriginControl';
+
+export type ResultsView = 'list' | 'map';
+
+type Props = {
+  view: ResultsView;
+  filter: InstitutionFilter;
+  onChangeView(view: ResultsView): void;
+  onChangeFilter(filter: InstitutionFilter): void;
+};
+
+/** On a shorter screen, the origin control would leave too little room for the map. */
+const MIN_HEIGHT_FOR_MAP_ORIGIN = 700;
+
+export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }: Props): ReactNode {
+  const { t } = useTranslation('findHelp');
+  const [isSearching, setIsSearching] = useState(false);
+  const { height } = useSafeAreaFrame();
+  const showsOrigin = !isSearching && (view === 'list' || height >= MIN_HEIGHT_FOR_MAP_ORIGIN);
+
+  function toggleSearch(): void {
+    setIsSearching(!isSearching);
+    if (filter.query !== '') onChangeFilter({ ...filter, query: '' });
+  }
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.viewToggle}>
+          <SegmentedControl
+            label={t('views.label')}
+            options={[
+              { value: 'list', label: t('views.list'), icon: 'list' },
+              { value: 'map', label: t('views.map'), icon: 'map-outline' },
+            ]}
+            value={view}
+            onChange={onChangeView}
+          />
+        </View>
+        <IconButton
+          icon={isSearching ? 'close' : 'search-outline'}
+          label={t(isSearching ? 'search.close' : 'search.label')}
+          onPress={toggleSearch}
+        />
+      </View>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={filter.query}
+          onChangeText={(query) => onChangeFilter({ ...filter, query })}
+        />
+      )}
+      {showsOrigin && <OriginControl relation="near" />}
+      <FilterChips filter={filter} onChange={onChangeFilter} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  viewToggle: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Coordinates } from '../../domain/coordinates';
+import { formatDistance } from '../../domain/distance';
+import type { MapPin } from '../../domain/mapPins';
+import { getEnclosingRegion } from '../../domain/mapRegion';
+import { formatTravelDuration, type Route, type TravelMode } from '../../domain/route';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices, useSession } from '../../hooks/useAppContext';
+import { useLanguage } from '../../hooks/useLanguage';
+import { makeStyles, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { OfflineNotice } from '../findHelp/OfflineNotice';
+import { IconBadge } from '../IconBadge';
+import { TRAVEL_MODE_ICONS } from './travelModeIcons';
+
+type Props = { route: Route; mode: TravelMode; origin: Coordinates; destination: MapPin };
+
+export const ROUTE_MAP_HEIGHT = 250;
+
+export function RouteOverview({ route, mode, origin, destination }: Props): ReactNode {
+  const { t } = useTranslation('institution');
+  const styles = useStyles();
+  const language = useLanguage();
+  const { mapViews } = useServices();
+  const isConnected = useSession((session) => session.isConnected);
+  const path = useMemo(() => route.geometry.map(([lon, lat]) => ({ lat, lon })), [route]);
+  const duration = t('route.duration', { duration: formatTravelDuration(route.durationS) });
+  const distance = t(`route.distance.${mode}`, {
+    distance: formatDistance(route.distanceM, language),
+  });
+  useAnnouncement(`${duration}, ${distance}`);
+
+  return (
+    <>
+      {!isConnected && <OfflineNotice message={t('route.offlineMap')} />}
+      <Card style={styles.card}>
+        <View style={styles.summary}>
+          <IconBadge tone="gradient" icon={TRAVEL_MODE_ICONS[mode]} />
+          <View style={styles.text}>
+            <AppText variant="heading">{duration}</AppText>
+            <AppText variant="caption">{distance}</AppText>
+          </View>
+        </View>
+        {mapViews && isConnected && (
+          <View style={styles.map}>
+            <mapViews.RouteMap
+              region={getEnclosingRegion([origin, destination.coordinates, ...path])}
+              path={path}
+              origin={origin}
+              destination={destination}
+            />
+          </View>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  map: { height: ROUTE_MAP_HEIGHT, overflow: 'hidden', backgroundColor: colors.neutralContainer },
+}));

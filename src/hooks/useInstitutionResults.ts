@@ -1,0 +1,33 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import type { Institution } from '../domain/directory';
+import {
+  filterEntries,
+  selectOpenEntries,
+  type InstitutionFilter,
+  type OpenEntries,
+} from '../domain/institutionFilter';
+import { getInstitutionIndex, sortByDistance } from '../domain/institutionIndex';
+import type { OpeningCalendar } from '../domain/openingHours';
+import { useOrigin } from './useOrigin';
+
+/** The results follow `currentFilter` in a deferred render, so a chip or a key responds first. */
+export function useInstitutionResults(
+  institutions: Institution[],
+  currentFilter: InstitutionFilter,
+  calendar: OpeningCalendar,
+): OpenEntries {
+  const filter = useDeferredValue(currentFilter);
+  const origin = useOrigin();
+  const { entries, findMatches } = getInstitutionIndex(institutions);
+  const sortedEntries = useMemo(
+    () => (origin ? sortByDistance(entries, origin) : entries),
+    [entries, origin],
+  );
+  return useMemo(() => {
+    const matchingEntries = filterEntries(sortedEntries, filter, findMatches(filter.query));
+    return filter.isOpenNow
+      ? selectOpenEntries(matchingEntries, calendar)
+      : { entries: matchingEntries, unknownHoursCount: 0 };
+  }, [sortedEntries, filter, findMatches, calendar]);
+}
