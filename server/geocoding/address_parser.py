@@ -30,7 +30,7 @@ _NAMED_AVENUE = re.compile(
 _SEPARATOR = re.compile(rf"(?:(?:{_CONNECTOR}|#) )*")
 _PLATE = re.compile(r"(?:# )?(?P<plate>\d{1,3}) (?!de julio )(?:(?:sur|este|norte) )*")
 # A quadrant typed after the unit, as in "... apto 301 sur".
-_LATE_QUADRANT = re.compile(r"(?<=\d )(sur|este) ")
+_LATE_QUADRANT = re.compile(r"(?<=\d )(?:al |del )?(sur|este) ")
 
 
 @dataclass(frozen=True)

@@ -24,10 +24,10 @@ from geocoding.results import GeocodeMatch, Precision
 
 MAX_AVENUE_DISTANCE_M = 300
 HINT_RADIUS_M = 1500
-# Exceeds the margin plus an omitted Sur, so that a barrio's name settles that ambiguity.
-OUTSIDE_HINT_PENALTY_M = 500
 # Admits a mapped intersection in the south as an alternative to its twin in the north.
 ALTERNATIVE_MARGIN_M = OMITTED_SOUTH_PENALTY_M + 15
+# Large enough that an area's name resolves an omitted Sur, and leaves no alternative.
+OUTSIDE_HINT_PENALTY_M = OMITTED_SOUTH_PENALTY_M + ALTERNATIVE_MARGIN_M + 50
 
 
 @dataclass(frozen=True)

@@ -23,7 +23,8 @@ _STREET_TYPES = {
     for spelling in spellings.split()
 }
 _NUMBER_SIGNS = ("numero", "num", "nro", "no")
-_CANONICAL_TOKENS = _STREET_TYPES | dict.fromkeys(_NUMBER_SIGNS, "#") | {"&": "con", "vis": "bis"}
+_SYNONYMS = {"&": "con", "vis": "bis", "zur": "sur"}
+_CANONICAL_TOKENS = _STREET_TYPES | dict.fromkeys(_NUMBER_SIGNS, "#") | _SYNONYMS
 _FULL_STREET_TYPES = ("calle", "carrera", "diagonal", "transversal", "avenida", "autopista")
 _MIN_TYPO_SIMILARITY = 0.8
 
@@ -34,11 +35,15 @@ _REWRITES = [
         # "N°", "N." and "N0" are number signs.
         (r"(?<![a-z])n(?:\s*[°*]|[.:]|0\b)|n°", " # "),
         # A remark between the street and its number: "AK 70 (Av. Rojas) # 66-14".
-        (r"(?<=.)\([^()]*\)(?=\s*(?:#|no\b))", " "),
+        (r"(?<=.)\([^()]*\)(?=\s*[#n])", " "),
         # An ordinal ending: "7ma", "1ra".
         (r"(?<=\d)(?:era|ero|ra|ro|da|ta|ma|va|na)\b", " "),
         # The only avenue name that contains a number.
         (r"(?<!\d)1\s*[ao]?\.?\s*(?:de\s*)?mayo", " primero de mayo "),
+        # Between the only two numbers, X and Y are not suffixes: "calle 26 x 68".
+        (r"^(\D*\d+) [xy] (\d+\D*)$", r"\1 con \2"),
+        # "Entre carreras 30 y 31" is taken as the first corner.
+        (r"(entre \D*\d+\w?) y \D*\d+\w?\b", r"\1"),
         # An initial is a street type only at the start; elsewhere it is a suffix.
         (r"^\W*(av\W*)?k(?=\W*\d)", r"\1 carrera "),
         (r"^\W*(av\W*)?c(?=\W*\d)", r"\1 calle "),
@@ -56,8 +61,8 @@ _JOINED_PLATE = re.compile(
 # The numbers and suffixes of an address, without its unit: "apto 3 e" holds no initial.
 _SUFFIXES = rf"(?:(?:[a-z#]|bis|sur|este|con|{'|'.join(_FULL_STREET_TYPES)}) )*"
 _HOUSE_NUMBER = re.compile(rf"(?:\d+ {_SUFFIXES}){{2,3}}")
-# Another suffix, or a plate at the end.
-_NO_SUFFIX_FOLLOWS = (
+# An initial cannot be a suffix after another suffix, or after the plate.
+_BEFORE_ABBREVIATION = (
     r"\d [a-z] |bis [a-z] |sur |este |\d (?:[a-z] )?(?:bis (?:[a-z] )?)?\d+ (?=\D*$)"
 )
 
@@ -84,11 +89,10 @@ def expand_initials(tokens: str) -> list[str]:
         return [tokens]
     variants = [house_number[0]]
     for initial, word in [(r"n(?= \d)", "#"), ("s", "sur"), ("e", "este")]:
-        variants = [
-            re.sub(rf"({_NO_SUFFIX_FOLLOWS}){initial} ", rf"\1{word} ", v) for v in variants
-        ]
+        abbreviation = re.compile(f"({_BEFORE_ABBREVIATION}){initial} ")
+        variants = [abbreviation.sub(rf"\1{word} ", variant) for variant in variants]
         if word not in variants[0].split():
-            variants += [re.sub(rf" {initial} ", f" {word} ", v, count=1) for v in variants]
+            variants += [re.sub(f" {initial} ", f" {word} ", text, count=1) for text in variants]
     return [tokens.replace(house_number[0], variant, 1) for variant in dict.fromkeys(variants)]
 
 

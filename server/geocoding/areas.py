@@ -18,6 +18,11 @@ class AreaSerializer(serializers.Serializer[Any]):
     lat = serializers.FloatField(min_value=3.7, max_value=4.85)
     lon = serializers.FloatField(min_value=-74.5, max_value=-73.98)
 
+    def validate_name(self, name: str) -> str:
+        if not build_search_key(name):
+            raise serializers.ValidationError("Must contain a word other than an article.")
+        return name
+
 
 @transaction.atomic
 def replace_areas(rows: Iterable[Mapping[str, Any]]) -> None:

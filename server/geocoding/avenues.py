@@ -12,7 +12,8 @@ from geocoding.streets import Street
 from geocoding.text import build_search_key
 
 _AVENUE_KEY = build_search_key("Avenida")
-_MOTORWAY_KEY = build_search_key("Autopista")
+# Excludes the first words that many names share: "San", "Santa", "Ciudad".
+MIN_PREFIX_LENGTH = 7
 
 
 def build_avenue_sections(ways: list[StreetWay]) -> list[AvenueSection]:
@@ -56,9 +57,11 @@ def _build_avenue_key(name: str) -> str:
 
 
 def _is_short_name(key: str, avenue_key: str) -> bool:
-    """People keep the end of a name ("la Cali" for Ciudad de Cali), or say "la Autopista"."""
-    ending = " ".join(avenue_key.split()[-len(key.split()) :])
-    return key == _MOTORWAY_KEY or are_keys_similar(key, ending)
+    """People keep one end of a name: "la Cali" (Ciudad de Cali), "la Autopista" (Norte)."""
+    words, word_count = avenue_key.split(), len(key.split())
+    if are_keys_similar(key, " ".join(words[-word_count:])):
+        return True
+    return len(key) >= MIN_PREFIX_LENGTH and are_keys_similar(key, " ".join(words[:word_count]))
 
 
 def _group_by_street(ways: list[StreetWay]) -> dict[Street, MultiLineString]:

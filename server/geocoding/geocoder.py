@@ -11,7 +11,7 @@ from geocoding.text import split_words
 
 MAX_MATCH_COUNT = 8
 # Closer matches lead to the same institutions, so choosing between them would not help.
-MIN_MATCH_SEPARATION_M = 700
+MIN_MATCH_SEPARATION_M = 1000
 
 # Other towns reuse Bogotá's street numbers. "Avenida Cali" and "con Cali" name an avenue.
 _ENDS_WITH_OTHER_TOWN = re.compile(

@@ -12,6 +12,7 @@ from geocoding.streets import get_grid_coordinate
 
 # In street numbers. The wider search serves the parks, hills and edges of the city.
 SEARCH_RADII = (2, 8)
+OTHER_STREETS_RADIUS = 3
 ACCEPTABLE_UNCERTAINTY_M = 150
 MAX_UNCERTAINTY_M = 450
 # Expected error for each metre between an estimate and the corners that support it.
@@ -59,6 +60,13 @@ def estimate_corner(address: GridAddress) -> CornerEstimate | None:
         if estimate and estimate.uncertainty_m <= ACCEPTABLE_UNCERTAINTY_M:
             break
     return estimate if estimate and estimate.uncertainty_m <= MAX_UNCERTAINTY_M else None
+
+
+def estimate_from_other_streets(address: GridAddress) -> CornerEstimate | None:
+    """Ignores both streets of `address`, because a misplaced street would support itself."""
+    neighbors = _fetch_neighbors(address, OTHER_STREETS_RADIUS)
+    others = [neighbor for neighbor in neighbors if neighbor.main_offset and neighbor.cross_offset]
+    return _fit_local_grid(others[:FIT_CORNER_COUNT])
 
 
 def _combine_estimates(*results: CornerEstimate | None) -> CornerEstimate | None:
@@ -120,6 +128,7 @@ def _interpolate_along_street(on_street: list[_Neighbor]) -> CornerEstimate | No
     position = Position(
         start.x_m + (end.x_m - start.x_m) * fraction, start.y_m + (end.y_m - start.y_m) * fraction
     )
+    # Doubled, because block lengths vary widely between two corners.
     uncertainty_m = 2 * _compute_uncertainty_m(math.dist(start, end), before, after)
     return CornerEstimate(position, on_street[0].corner.main_heading, uncertainty_m)
 
@@ -138,7 +147,6 @@ def _fit_local_grid(neighbors: list[_Neighbor]) -> CornerEstimate | None:
     residual_m = float(np.linalg.norm(offsets @ coefficients - positions, axis=1).mean())
     nearest = neighbors[0].corner
     # Neither street supports this estimate, so the distance counts for both.
-    uncertainty_m = residual_m + _compute_uncertainty_m(
-        2 * math.dist(position, nearest.position), *neighbors[:2]
-    )
+    distance_m = 2 * math.dist(position, nearest.position)
+    uncertainty_m = residual_m + _compute_uncertainty_m(distance_m, *neighbors[:2])
     return CornerEstimate(position, nearest.main_heading, uncertainty_m)

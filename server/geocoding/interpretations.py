@@ -26,7 +26,7 @@ OMITTED_SOUTH_PENALTY_M = 300
 OMITTED_EAST_PENALTY_M = 350
 UNUSUAL_AXIS_PENALTY_M = 40
 MAP_GAP_PENALTY_M = 60
-MAP_GAP_MARGIN_M = 700
+MAP_GAP_MARGIN_M = 2000
 FORMER_NUMBERING_PENALTY_M = 30
 # Without a street type these numbers usually name a carrera, and all others a calle.
 WELL_KNOWN_CARRERAS = frozenset({7, 9, 10, 11, 15, 19, 27, 30, 50, 68})

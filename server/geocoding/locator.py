@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from geocoding.corners import Corner
 from geocoding.grid_address import GridAddress
-from geocoding.interpolation import estimate_corner
+from geocoding.interpolation import estimate_corner, estimate_from_other_streets
 from geocoding.projection import Position
 from geocoding.results import Precision
 
@@ -38,7 +38,7 @@ def locate_address(address: GridAddress, corners: list[Corner]) -> list[AddressL
     has_conflict = any(
         math.dist(corner.position, corners[0].position) > CONFLICT_DISTANCE_M for corner in corners
     )
-    expected = estimate_corner(address) if has_conflict else None
+    expected = estimate_from_other_streets(address) if has_conflict else None
     locations = []
     for corner in corners:
         penalty_m = _compute_type_penalty_m(address, corner)

@@ -64,9 +64,10 @@ def _compute_similarity(key: str, other_key: str) -> float:
     """Returns a ratio from 0 to 1. Spaces are ignored; numbers and short keys admit no typo."""
     if re.findall(r"\d+", key) != re.findall(r"\d+", other_key):
         return 0
+    word_count_difference = min(abs(key.count(" ") - other_key.count(" ")), 1)
     key, other_key = key.replace(" ", ""), other_key.replace(" ", "")
     if min(len(key), len(other_key)) < MIN_FUZZY_KEY_LENGTH:
         return float(key == other_key)
-    if abs(len(key) - len(other_key)) > MAX_LENGTH_DIFFERENCE:
+    if abs(len(key) - len(other_key)) > MAX_LENGTH_DIFFERENCE - word_count_difference:
         return 0
     return SequenceMatcher(a=key, b=other_key).ratio()

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 
 from geocoding.models import Area, AreaKind, Station
-from geocoding.name_search import NameMatch, are_keys_similar, search_by_name
+from geocoding.name_search import PARTIAL_MATCH_WEIGHT, NameMatch, are_keys_similar, search_by_name
 from geocoding.results import GeocodeMatch, Precision
 from geocoding.text import build_search_key, remove_leading_filler, split_words
 
@@ -13,6 +13,16 @@ _GENERIC_WORDS = re.compile(
     r"|sector|etapa)\b"
 )
 _STATION_KEYWORDS = re.compile(r"^(la )?estacion\b|\b(transmilenio|trasmilenio|transmi|tm)\b")
+# These occur in a few names, but alone they identify nothing.
+_COMMON_NOUN_KEYS = frozenset(
+    build_search_key(
+        "hospital colegio escuela parque cementerio club zona ciudad casa finca hacienda puente"
+    ).split()
+)
+# Matches a search key: "Britalia 2", "Chapinero Alto".
+_SUBDIVISION_SUFFIX = re.compile(r" (\d|alt[ao]|baj[ao]|sentro|sentral)$")
+# The rural localidad repeats urban names, and has very few residents.
+_RURAL_LOCALITY = "Sumapaz"
 
 
 def search_places(text: str) -> list[GeocodeMatch]:
@@ -20,28 +30,42 @@ def search_places(text: str) -> list[GeocodeMatch]:
     name = _extract_name(text)
     station_key = build_search_key(_STATION_KEYWORDS.sub("", name))
     stations = search_by_name(Station.objects.all(), station_key)
-    areas = [] if stations and _STATION_KEYWORDS.search(name) else find_areas(name)
-    areas.sort(key=lambda match: AreaKind.values.index(match.feature.kind))
-
-    scored_matches = [(match.score, _describe_area(match.feature)) for match in areas]
-    scored_matches += [(match.score, _describe_station(match.feature)) for match in stations]
-    best_score = max((score for score, _ in scored_matches), default=0)
-    return [match for score, match in scored_matches if score == best_score]
+    if stations and _STATION_KEYWORDS.search(name):
+        return _describe_best_matches([], stations)
+    if build_search_key(name) in _COMMON_NOUN_KEYS:
+        return []
+    areas = sorted(find_areas(name), key=_get_area_sort_key)
+    if areas and areas[0].score == 1 and areas[0].feature.kind == AreaKind.LOCALITY:
+        return _describe_best_matches(areas, [])
+    return _describe_best_matches(areas, [match for match in stations if not match.is_partial])
 
 
 def find_areas(text: str) -> list[NameMatch[Area]]:
-    """Returns the areas that `text` names. It may add a localidad or a sector number."""
+    """Returns the areas that `text` names. It may add a localidad or a subdivision."""
     key = build_search_key(_extract_name(text))
     matches = search_by_name(Area.objects.all(), key)
     if any(match.score == 1 for match in matches):
         return matches
     for barrio_key, locality in _split_locality(key):
         matches += search_by_name(Area.objects.filter(locality=locality), barrio_key)
-    key_without_sector = re.sub(r" \d+$", "", key)
-    if not matches and key_without_sector != key:
-        sectors = search_by_name(Area.objects.all(), key_without_sector)
-        return [match for match in sectors if not match.is_partial]
+    if not matches and _SUBDIVISION_SUFFIX.search(key):
+        parents = Area.objects.filter(search_key=_SUBDIVISION_SUFFIX.sub("", key)).order_by("pk")
+        return [NameMatch(area, PARTIAL_MATCH_WEIGHT, is_partial=True) for area in parents]
     return matches
+
+
+def _get_area_sort_key(match: NameMatch[Area]) -> tuple[float, bool, int]:
+    area = match.feature
+    return -match.score, area.locality == _RURAL_LOCALITY, AreaKind.values.index(area.kind)
+
+
+def _describe_best_matches(
+    areas: list[NameMatch[Area]], stations: list[NameMatch[Station]]
+) -> list[GeocodeMatch]:
+    scored_matches = [(match.score, _describe_area(match.feature)) for match in areas]
+    scored_matches += [(match.score, _describe_station(match.feature)) for match in stations]
+    best_score = max((score for score, _ in scored_matches), default=0)
+    return [match for score, match in scored_matches if score == best_score]
 
 
 def _extract_name(text: str) -> str:
@@ -63,7 +87,7 @@ def _split_locality(key: str) -> Iterator[tuple[str, str]]:
 
 def _describe_area(area: Area) -> GeocodeMatch:
     if area.kind == AreaKind.LOCALITY:
-        label = f"Localidad de {area.name}"
+        label = f"Localidad de {area.locality}"
     elif area.kind in (AreaKind.UPZ, AreaKind.UPL):
         label = f"Sector {area.name}, {area.locality}"
     else:

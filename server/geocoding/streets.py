@@ -2,7 +2,7 @@
 
 import math
 from dataclasses import dataclass
-from enum import Enum
+from enum import StrEnum
 
 # An ordinal packs a number and its suffixes: 12 < 12 Bis < 12A < 12A Bis < 12A Bis A < 12B < 13.
 ORDINALS_PER_NUMBER = 10_000
@@ -11,7 +11,7 @@ ORDINALS_PER_BIS = 100
 ORDINALS_PER_BIS_LETTER = 5
 
 
-class Axis(Enum):
+class Axis(StrEnum):
     """Diagonales are numbered as calles, and transversales as carreras."""
 
     CALLE = "calle"
