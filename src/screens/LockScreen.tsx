@@ -4,24 +4,19 @@ import { Keyboard } from 'react-native';
 
 import { LockScreenAlert } from '../components/alert/LockScreenAlert';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
-import { EmergencyCallButton } from '../components/call/EmergencyCallButton';
-import { ForgottenPinDialog } from '../components/pin/ForgottenPinDialog';
+import { ForgottenPinSheet } from '../components/pin/ForgottenPinSheet';
 import { GradientHeaderButton } from '../components/pin/GradientHeaderButton';
+import { LockActions } from '../components/pin/LockActions';
 import { PinVerification } from '../components/pin/PinVerification';
-import { useDiscreetMode, useServices, useSettings, useStores } from '../hooks/useAppContext';
+import { useServices, useStores } from '../hooks/useAppContext';
 import { useBackButton } from '../hooks/useBackButton';
-import { useContacts } from '../hooks/useContacts';
-import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../hooks/useUsableHeight';
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation('lock');
   const { lifecycle } = useServices();
   const { session } = useStores();
-  const isDiscreet = useDiscreetMode();
   const isCompact = useIsCompactHeight();
-  const isAlertEnabled = useSettings((settings) => settings.alertOnLockScreen);
-  const hasContacts = useContacts().length > 0;
   const [isAlertOpen, setIsAlertOpen] = useState(false);
   const [isForgottenPinOpen, setIsForgottenPinOpen] = useState(false);
 
@@ -47,21 +42,9 @@ export function LockScreen(): ReactNode {
         onVerified={unlockApp}
         headerControls={isCompact && <GradientHeaderButton {...forgottenPinAction} />}
         belowKeypad={!isCompact && <Button variant="text" {...forgottenPinAction} />}
-        footer={
-          <ButtonRow>
-            <EmergencyCallButton />
-            {isAlertEnabled && hasContacts && (
-              <Button
-                variant={isDiscreet ? 'tonal' : 'primary'}
-                icon="paper-plane"
-                label={t(isDiscreet ? 'discreetAlert' : 'alert')}
-                onPress={() => setIsAlertOpen(true)}
-              />
-            )}
-          </ButtonRow>
-        }
+        footer={<LockActions onOpenAlert={() => setIsAlertOpen(true)} />}
       />
-      {isForgottenPinOpen && <ForgottenPinDialog onDismiss={() => setIsForgottenPinOpen(false)} />}
+      {isForgottenPinOpen && <ForgottenPinSheet onDismiss={() => setIsForgottenPinOpen(false)} />}
     </>
   );
 }

@@ -99,14 +99,10 @@ export function OnboardingScreen(): ReactNode {
           stepCount={STEPS.length}
         />
       }
-      footer={
-        <>
-          {renderStepActions()}
-          {emergencyActions}
-        </>
-      }
+      footer={emergencyActions}
     >
       <Content />
+      {renderStepActions()}
     </GradientSheetLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
 import { gradients, makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

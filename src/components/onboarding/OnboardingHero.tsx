@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight, useUsableHeight } from '../../hooks/useUsableHeight';
 import { makeStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { DawnArtwork } from './DawnArtwork';
 
 type Props = { title: string; message: string; stepIndex: number; stepCount: number };
 
+const MIN_HEIGHT_FOR_ARTWORK = 650;
+
 export function OnboardingHero({ title, message, stepIndex, stepCount }: Props): ReactNode {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
+  const showsArtwork = useUsableHeight() >= MIN_HEIGHT_FOR_ARTWORK;
   const progressLabel = t('progress', { stepNumber: stepIndex + 1, stepCount });
   useAnnouncement(`${progressLabel}. ${title}`);
   return (
@@ -31,7 +34,7 @@ export function OnboardingHero({ title, message, stepIndex, stepCount }: Props):
           {message}
         </AppText>
       </View>
-      {!isCompact && <DawnArtwork progress={stepIndex / (stepCount - 1)} />}
+      {showsArtwork && <DawnArtwork progress={stepIndex / (stepCount - 1)} />}
     </>
   );
 }
@@ -47,7 +50,7 @@ const useStyles = makeStyles((colors) => ({
   compactText: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   progress: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xs },

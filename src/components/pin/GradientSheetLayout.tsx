@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
 import { gradients, makeStyles, radii, sizes, spacing } from '../../theme';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
   hero: ReactNode;
   children: ReactNode;
   /** Stays in view when large text makes the rest scroll. */
-  footer?: ReactNode;
+  footer: ReactNode;
   /** For a sheet of text: divides it from the footer, and lets a keyboard scroll it. */
   hasTextContent?: boolean;
 };
@@ -28,7 +28,8 @@ export function GradientSheetLayout({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const gutter = useIsCompactHeight() ? spacing.lg : spacing.xxl;
+  const isCompact = useIsCompactHeight();
+  const gutter = isCompact ? spacing.lg : spacing.xxl;
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -44,13 +45,10 @@ export function GradientSheetLayout({
         <LinearGradient colors={gradients.brandReversed} style={styles.hero}>
           {hero}
         </LinearGradient>
-        <View style={[styles.sheet, { paddingHorizontal: gutter, paddingTop: gutter }]}>
-          {children}
-        </View>
+        <View style={[styles.sheet, isCompact && styles.compactSheet]}>{children}</View>
       </ScrollView>
       <View
         style={[
-          styles.footer,
           hasTextContent && styles.dividedFooter,
           { paddingHorizontal: gutter, paddingBottom: insets.bottom + spacing.md },
         ]}
@@ -77,11 +75,16 @@ const useStyles = makeStyles((colors) => ({
   sheet: {
     gap: spacing.md,
     marginTop: -radii.sheet,
-    paddingBottom: spacing.md,
+    padding: spacing.xxl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  footer: { gap: spacing.sm },
-  dividedFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.outline },
+  compactSheet: { padding: spacing.lg, paddingBottom: spacing.md },
+  dividedFooter: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
 }));

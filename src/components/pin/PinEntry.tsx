@@ -12,7 +12,7 @@ import { PinPrompt } from './PinPrompt';
 export type PinEntrySlots = {
   headerControls?: ReactNode;
   belowKeypad?: ReactNode;
-  footer?: ReactNode;
+  footer: ReactNode;
 };
 
 type Props = PinEntrySlots & {

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { useIsCompactHeight, useUsableHeight } from '../../hooks/useUsableHeight';
 import { makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -13,6 +13,9 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
+
+const KEY_HEIGHT_RATIO = 0.09;
+const MAX_KEY_HEIGHT = 64;
 
 type DigitKeyProps = { digit: string; isDisabled: boolean; onDigit(digit: string): void };
 
@@ -50,18 +53,16 @@ export function PinKeypad({
 }: Props): ReactNode {
   const { t } = useTranslation('lock');
   const styles = useStyles();
-  const isCompact = useIsCompactHeight();
-  const rowStyle = isCompact ? styles.compactRow : styles.row;
+  const gap = useIsCompactHeight() ? spacing.sm : spacing.md;
+  const keyHeight = Math.min(useUsableHeight() * KEY_HEIGHT_RATIO, MAX_KEY_HEIGHT);
+  const rowStyle = [styles.row, { gap, minHeight: Math.max(keyHeight, sizes.touchTarget) }];
 
   function renderDigitKey(digit: string): ReactNode {
     return <DigitKey key={digit} digit={digit} isDisabled={isDisabled} onDigit={onDigit} />;
   }
 
   return (
-    <View
-      testID="chrome"
-      style={[isCompact ? styles.compactKeypad : styles.keypad, isDisabled && styles.disabled]}
-    >
+    <View testID="chrome" style={[{ gap }, isDisabled && styles.disabled]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={rowStyle}>
           {digits.map(renderDigitKey)}
@@ -95,11 +96,8 @@ export function PinKeypad({
 }
 
 const useStyles = makeStyles((colors) => ({
-  keypad: { gap: spacing.md },
-  compactKeypad: { gap: spacing.sm },
   disabled: { opacity: 0.4 },
-  row: { minHeight: 64, flexDirection: 'row', gap: spacing.md },
-  compactRow: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row' },
   key: {
     flex: 1,
     alignItems: 'center',

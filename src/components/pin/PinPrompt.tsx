@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { MAX_CHROME_FONT_SCALE, spacing, typography } from '../../theme';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
+import { makeStyles, MAX_CHROME_FONT_SCALE, radii, spacing, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { BrandMark } from '../artwork/BrandMark';
 
@@ -11,6 +11,7 @@ type Props = PropsWithChildren<{ title: string; message?: string; error?: string
 
 /** The text above the keypad. `children` is the dots or the countdown; `error` replaces `message`. */
 export function PinPrompt({ title, message, error, children }: Props): ReactNode {
+  const styles = useStyles();
   const isCompact = useIsCompactHeight();
   useAnnouncement(error ?? [title, message].filter(Boolean).join('. '));
   return (
@@ -28,27 +29,30 @@ export function PinPrompt({ title, message, error, children }: Props): ReactNode
         </AppText>
       </View>
       {children}
-      <AppText
-        variant={error ? 'captionStrong' : 'caption'}
-        color={error ? 'onBrand' : 'onBrandMuted'}
-        isCentered
-        style={styles.message}
-      >
-        {error ?? message}
-      </AppText>
+      <View style={[styles.message, error !== undefined && styles.error]}>
+        <AppText variant="caption" color={error ? 'warning' : 'onBrandMuted'} isCentered>
+          {error ?? message}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   prompt: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
   heading: { alignItems: 'center', gap: spacing.sm },
   // Two lines are reserved, so that an error does not move the dots.
-  message: { minHeight: 2 * typography.caption.lineHeight },
-});
+  message: {
+    minHeight: 2 * (typography.caption.lineHeight + spacing.xs),
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  error: { backgroundColor: colors.warningContainer },
+}));

@@ -3,18 +3,18 @@ import type { lock as spanish } from '../es/lock';
 export const lock: typeof spanish = {
   title: 'Enter your PIN',
   alert: 'Alert',
-  discreetAlert: 'Message',
+  discreetAlert: 'Send',
   keypad: {
     deleteDigit: 'Delete the last digit',
     confirm: 'Confirm PIN',
     digitCount_one: '{{count}} digit entered',
     digitCount_other: '{{count}} digits entered',
   },
-  wrongPin_one: 'That is not the PIN. {{count}} try left before a wait.',
-  wrongPin_other: 'That is not the PIN. {{count}} tries left before a wait.',
+  wrongPin_one: 'That is not the PIN.\n{{count}} try left before a wait.',
+  wrongPin_other: 'That is not the PIN.\n{{count}} tries left before a wait.',
   lockout: {
     title: 'Wait a moment',
-    message: 'There were several wrong tries. You can still call in the meantime.',
+    message: 'There were several wrong tries.\nYou can still call in the meantime.',
   },
   forgotten: {
     action: 'I forgot my PIN',
@@ -26,8 +26,8 @@ export const lock: typeof spanish = {
     message: '4 to 6 digits. Best if it is not a date or your phone’s passcode.',
     confirmTitle: 'Repeat the PIN',
     confirmMessage: 'If you forget it, the only way in is to delete your data.',
-    mismatch: 'The two PINs do not match. You can start again.',
-    saveFailed: 'The PIN was not saved. Check that the phone has free space.',
+    mismatch: 'The two PINs do not match.\nYou can start again.',
+    saveFailed: 'The PIN was not saved.\nCheck the phone’s free space.',
     done: 'PIN turned on',
   },
   currentPinTitle: 'Enter your current PIN',

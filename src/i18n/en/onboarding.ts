@@ -7,14 +7,14 @@ export const onboarding: typeof spanish = {
   languageHint: 'Changes the language of the app',
   privacy: {
     title: 'What is yours stays with you',
-    message: 'Albor helps you recognise violence and find support in Bogotá.',
+    message: 'Guidance and support for you in Bogotá.',
     device: {
       title: 'Only on this phone',
       description: 'What you save stays here. You need no account.',
     },
     institutions: {
       title: 'No institution receives it',
-      description: 'You decide when and how to ask for help.',
+      description: 'You decide when to ask for help.',
     },
     traces: {
       title: 'Calls and texts leave a trace',
@@ -40,14 +40,14 @@ export const onboarding: typeof spanish = {
   },
   pin: {
     title: 'Would you like a PIN?',
-    message: 'It is optional. You can also create one later, in Settings.',
+    message: 'It is optional. It is also in Settings.',
     enabledTitle: 'Your PIN is on',
     enabledMessage: 'You can change or remove it in Settings.',
     lock: {
       title: 'It protects what you save',
       description: 'The app asks for it when it opens, and after a minute away.',
     },
-    call: { title: 'Calling needs no PIN', description: 'The call button is always at hand.' },
+    call: { title: 'Calling needs no PIN', description: 'The button is always at hand.' },
     recovery: {
       title: 'It cannot be recovered',
       description: 'If you forget it, the only way in is to delete your data.',
@@ -55,7 +55,7 @@ export const onboarding: typeof spanish = {
   },
   appearance: {
     title: 'How should the app look?',
-    message: 'Discreet mode makes it look like a notes app.',
+    message: 'It can look like a notes app.',
     standard: 'Standard',
     discreet: 'Discreet mode',
     note: 'It changes Home and the PIN screen. On your phone, the icon and the name Albor stay the same.',

@@ -23,7 +23,7 @@ export const privacy: typeof spanish = {
     server: {
       title: 'To our server',
       description:
-        'The address you search for, and the start and end of a route. In those requests and in directory updates it sees your IP, the number of your connection. It keeps none of this.',
+        'The address you search for, and the start and end of a route. In those requests and in directory updates it sees your IP, the number of your connection. It keeps no record of any of this.',
     },
     map: {
       title: 'To Google or Apple',
@@ -60,7 +60,8 @@ export const privacy: typeof spanish = {
     },
     reset: {
       title: 'Having your data deleted',
-      description: 'Anyone who has your phone can delete it without the PIN, but cannot read it.',
+      description:
+        'Anyone who has your phone can delete it without the PIN. They will not read it, but can then see what the app is for.',
     },
   },
   monitoring: {

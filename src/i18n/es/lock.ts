@@ -1,18 +1,18 @@
 export const lock = {
   title: 'Escribe tu PIN',
   alert: 'Alertar',
-  discreetAlert: 'Mensaje',
+  discreetAlert: 'Enviar',
   keypad: {
     deleteDigit: 'Borrar el último número',
     confirm: 'Confirmar PIN',
     digitCount_one: '{{count}} número escrito',
     digitCount_other: '{{count}} números escritos',
   },
-  wrongPin_one: 'Ese no es el PIN. Queda {{count}} intento antes de una espera.',
-  wrongPin_other: 'Ese no es el PIN. Quedan {{count}} intentos antes de una espera.',
+  wrongPin_one: 'Ese no es el PIN.\nQueda {{count}} intento antes de una espera.',
+  wrongPin_other: 'Ese no es el PIN.\nQuedan {{count}} intentos antes de una espera.',
   lockout: {
     title: 'Espera un momento',
-    message: 'Hubo varios intentos fallidos. Mientras tanto, sí puedes llamar.',
+    message: 'Hubo varios intentos fallidos.\nMientras tanto, sí puedes llamar.',
   },
   forgotten: {
     action: 'Olvidé mi PIN',
@@ -24,8 +24,8 @@ export const lock = {
     message: 'De 4 a 6 números. Mejor si no es una fecha ni la clave del teléfono.',
     confirmTitle: 'Repite el PIN',
     confirmMessage: 'Si lo olvidas, solo podrás entrar borrando tus datos.',
-    mismatch: 'Los dos PIN no coinciden. Puedes empezar de nuevo.',
-    saveFailed: 'El PIN no se guardó. Revisa si el teléfono tiene espacio.',
+    mismatch: 'Los dos PIN no coinciden.\nPuedes empezar de nuevo.',
+    saveFailed: 'El PIN no se guardó.\nRevisa si el teléfono tiene espacio.',
     done: 'PIN activado',
   },
   currentPinTitle: 'Escribe tu PIN actual',
@@ -39,7 +39,7 @@ export const lock = {
     done: 'PIN desactivado',
   },
   offer: {
-    title: '¿Quieres protegerlo con un PIN?',
+    title: '¿Protegerlo con un PIN?',
     message: 'Quedó guardado. Sin PIN, quien abra la app en este teléfono puede verlo.',
     accept: 'Crear un PIN',
   },

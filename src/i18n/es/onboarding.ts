@@ -5,14 +5,14 @@ export const onboarding = {
   languageHint: 'Cambia el idioma de la app',
   privacy: {
     title: 'Lo tuyo se queda contigo',
-    message: 'Albor te ayuda a reconocer la violencia y a buscar apoyo en Bogotá.',
+    message: 'Orientación y apoyo para ti en Bogotá.',
     device: {
       title: 'Solo en este teléfono',
-      description: 'Lo que guardas queda aquí. No necesitas una cuenta.',
+      description: 'Todo lo que guardas se queda aquí. No necesitas crear una cuenta.',
     },
     institutions: {
       title: 'Ninguna entidad lo recibe',
-      description: 'Tú decides cuándo y cómo pedir ayuda.',
+      description: 'Tú decides cuándo pedir ayuda.',
     },
     traces: {
       title: 'Llamar o escribir deja rastro',
@@ -38,14 +38,14 @@ export const onboarding = {
   },
   pin: {
     title: '¿Quieres usar un PIN?',
-    message: 'Es opcional. También puedes crearlo después, en Ajustes.',
+    message: 'Es opcional. También está en Ajustes.',
     enabledTitle: 'Tu PIN está activado',
     enabledMessage: 'Puedes cambiarlo o quitarlo en Ajustes.',
     lock: {
       title: 'Protege lo que guardas',
       description: 'Se pide al abrir la app y tras un minuto fuera de ella.',
     },
-    call: { title: 'Llamar no pide PIN', description: 'El botón de llamada siempre está a mano.' },
+    call: { title: 'Llamar no pide PIN', description: 'El botón siempre está a la mano.' },
     recovery: {
       title: 'No se puede recuperar',
       description: 'Si lo olvidas, solo podrás entrar borrando tus datos.',
@@ -53,7 +53,7 @@ export const onboarding = {
   },
   appearance: {
     title: '¿Cómo quieres ver la app?',
-    message: 'El modo discreto la hace parecer una app de notas.',
+    message: 'Puede parecer una app de notas.',
     standard: 'Normal',
     discreet: 'Modo discreto',
     note: 'Cambia el inicio y la pantalla del PIN. En tu teléfono, el ícono y el nombre Albor siguen igual.',

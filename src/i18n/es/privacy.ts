@@ -21,7 +21,7 @@ export const privacy = {
     server: {
       title: 'A nuestro servidor',
       description:
-        'La dirección que buscas, y el inicio y el destino de una ruta. En esas consultas y al actualizar el directorio ve tu IP, el número de tu conexión. No guarda nada de eso.',
+        'La dirección que buscas, y el inicio y el destino de una ruta. En esas consultas y al actualizar el directorio ve tu IP, el número de tu conexión. No lleva registro de nada de eso.',
     },
     map: {
       title: 'A Google o Apple',
@@ -58,7 +58,8 @@ export const privacy = {
     },
     reset: {
       title: 'Que borren tus datos',
-      description: 'Quien tenga tu teléfono puede borrarlos sin el PIN, aunque no leerlos.',
+      description:
+        'Quien tenga tu teléfono puede borrarlos sin el PIN. No los leerá, pero después podrá ver para qué sirve la app.',
     },
   },
   monitoring: {

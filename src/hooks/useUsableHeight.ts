@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_REGULAR_HEIGHT = 740;
+
+/** Returns the height between the system bars, reduced in proportion to enlarged text. */
+export function useUsableHeight(): number {
+  const { fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return (useSafeAreaFrame().height - top - bottom) / Math.max(fontScale, 1);
+}
+
+/** True when first run and the PIN screens need their tighter layout to fit without scrolling. */
+export function useIsCompactHeight(): boolean {
+  return useUsableHeight() < MIN_REGULAR_HEIGHT;
+}
