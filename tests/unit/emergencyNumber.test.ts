@@ -1,0 +1,43 @@
+import { assert, constantFrom, property, stringMatching } from 'fast-check';
+
+import { emergencyNumberFormSchema } from '../../src/domain/emergencyNumber';
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
+
+function parseNumber(emergencyNumber: string) {
+  return emergencyNumberFormSchema.safeParse({ emergencyNumber });
+}
+
+test.each([
+  [' 155 ', '155'],
+  ['300-000-0001', '3000000001'],
+  ['(300) 000.0001', '3000000001'],
+  ['300\u00a0000\u20130001', '3000000001'],
+  ['\u202a+57 300 0000001\u202c', '+573000000001'],
+])('accepts %j as %s', (text, expected) => {
+  expect(parseNumber(text).data?.emergencyNumber).toBe(expected);
+});
+
+test.each([
+  ['', 'invalidLength'],
+  ['1 2', 'invalidLength'],
+  ['1234567890123456', 'invalidLength'],
+  ['123 ext 4', 'invalidCharacters'],
+  ['*123#', 'invalidCharacters'],
+  ['123, 155', 'invalidCharacters'],
+  ['12+3', 'invalidCharacters'],
+])('rejects %j with %s', (text, expected) => {
+  expect(parseNumber(text).error?.issues[0]?.message).toBe(expected);
+});
+
+test('separators never change a number of 3 to 15 digits', () => {
+  assert(
+    property(
+      stringMatching(/^\d{3,15}$/),
+      constantFrom('', ' ', '-', ' - ', '.'),
+      (digits, separator) => {
+        expect(parseNumber([...digits].join(separator)).data?.emergencyNumber).toBe(digits);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
