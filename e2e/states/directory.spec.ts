@@ -14,7 +14,7 @@ async function openSettings(app: PreviewApp, scenario: Scenario, expectedTextKey
 async function openHelplines(app: PreviewApp, scenario?: Scenario) {
   await app.launchApp(scenario);
   await app.pressControl(app.t('features.helplines'));
-  await app.getText(app.t('directory:helplines.traces')).waitFor();
+  await app.getControl(app.t('actions.goBack')).waitFor();
 }
 
 defineState('directory-home-outdated', async (app) => {
@@ -51,6 +51,12 @@ defineState('helplines-list', (app) => openHelplines(app));
 defineState('helplines-list-end', async (app) => {
   await openHelplines(app);
   await app.scrollToText(/^(Línea|Line) 155$/);
+});
+
+defineState('helplines-sources', async (app) => {
+  await openHelplines(app);
+  await app.getText(/^(Línea|Line) 155$/).waitFor();
+  await app.scrollToText(app.t('directory:helplines.sources'));
 });
 
 defineState('helplines-empty', async (app) => {

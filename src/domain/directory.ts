@@ -70,11 +70,15 @@ const helplineSchema = z.extend(helplineText, {
   translations: z._default(z.object({ en: z.optional(helplineText) }), {}),
 });
 
+function hasUniqueIds(records: { id: string }[]): boolean {
+  return new Set(records.map(({ id }) => id)).size === records.length;
+}
+
 export const directorySchema = z.object({
   version: requiredText,
   updatedAt: z.iso.datetime({ offset: true }),
   institutions: z.array(institutionSchema).check(z.minLength(1)),
-  topics: z.array(topicSchema).check(z.minLength(1)),
+  topics: z.array(topicSchema).check(z.minLength(1), z.refine(hasUniqueIds)),
   helplines: z._default(z.array(helplineSchema), []),
   holidays: textList,
 });

@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
 import { HelplineCard } from '../components/helplines/HelplineCard';
+import { HelplineSources } from '../components/helplines/HelplineSources';
 import { LoadingIndicator } from '../components/LoadingIndicator';
 import { Notice } from '../components/Notice';
 import { Screen, screenContentStyle } from '../components/Screen';
@@ -13,7 +14,7 @@ import { useEmergencyCall } from '../hooks/useEmergencyCall';
 import { useLanguage } from '../hooks/useLanguage';
 import type { ScreenProps } from '../navigation/routes';
 
-const INITIAL_CARD_COUNT = 4;
+const INITIAL_CARD_COUNT = 3;
 
 export function HelplinesScreen({ navigation }: ScreenProps<'Helplines'>): ReactNode {
   const { t } = useTranslation(['directory', 'common']);
@@ -36,7 +37,12 @@ export function HelplinesScreen({ navigation }: ScreenProps<'Helplines'>): React
           initialNumToRender={INITIAL_CARD_COUNT}
           contentContainerStyle={screenContentStyle}
           renderItem={({ item }) => <HelplineCard helpline={item} />}
-          ListHeaderComponent={<Notice icon="eye-outline" message={t('helplines.traces')} />}
+          ListHeaderComponent={
+            helplines.length > 0 ? (
+              <Notice icon="eye-outline" message={t('helplines.traces')} />
+            ) : null
+          }
+          ListFooterComponent={<HelplineSources helplines={helplines} />}
           ListEmptyComponent={
             <EmptyState
               icon="call-outline"

@@ -19,8 +19,8 @@ import type { ScreenProps } from '../navigation/routes';
 export function RightsTopicScreen({ navigation, route }: ScreenProps<'RightsTopic'>): ReactNode {
   const { t } = useTranslation(['rights', 'common']);
   const topics = useTopics();
-  // The sections below the body start off screen, so the first frame does not wait for them.
-  const showsEndSections = useDeferredValue(true, false);
+  // The transition starts with the title and summary, without waiting for the markdown.
+  const showsBody = useDeferredValue(true, false);
   const topic = topics?.find(({ id }) => id === route.params.topicId);
   if (!topics || !topic) return <MissingTopic isLoading={topics === null} />;
 
@@ -38,9 +38,9 @@ export function RightsTopicScreen({ navigation, route }: ScreenProps<'RightsTopi
       }
     >
       <TopicHeader topic={topic} />
-      <TopicBody markdown={topic.body} />
-      {showsEndSections && (
+      {showsBody && (
         <>
+          <TopicBody markdown={topic.body} />
           {helpLinks.length > 0 && (
             <Section title={t('topic.whereToGo')}>
               <HelpLinkGroup links={helpLinks} />

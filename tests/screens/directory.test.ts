@@ -76,7 +76,7 @@ describe('Helplines', () => {
   test('dials in one tap', async () => {
     const { device } = await openHelplines();
 
-    await pressControl('Call Línea Púrpura: 01 8000 112 137');
+    await pressControl('Call 01 8000 112 137');
 
     expect(device.getState().openedUrls).toEqual(['tel:018000112137']);
   });
@@ -84,7 +84,7 @@ describe('Helplines', () => {
   test('opens WhatsApp in one tap', async () => {
     const { device } = await openHelplines();
 
-    await pressControl('WhatsApp Línea Púrpura');
+    await pressControl('Chat on WhatsApp: Línea Púrpura');
 
     expect(device.getState().openedUrls).toEqual(['https://wa.me/573007551846']);
   });
@@ -92,7 +92,7 @@ describe('Helplines', () => {
   test('shows the number when WhatsApp does not open', async () => {
     await openHelplines({ canOpenUrls: false });
 
-    await pressControl('WhatsApp Línea Púrpura');
+    await pressControl('Chat on WhatsApp: Línea Púrpura');
 
     expect(screen.getByText(/\+573007551846/)).toBeOnTheScreen();
   });

@@ -76,6 +76,7 @@ function advanceClock(durationMs: number) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('a failed refresh', () => {
+  const duplicateTopics = [...MINIMAL_DIRECTORY.topics, ...MINIMAL_DIRECTORY.topics];
   const expectedState = { isOutdated: true, directory: { version: bundledDirectory.version } };
 
   test('acceptance check 11: an unreachable server leaves the previous download', async () => {
@@ -94,6 +95,7 @@ describe('a failed refresh', () => {
     ["a Wi-Fi portal's HTML", createHandler(200, '<html><body>Sign in</body></html>')],
     ['no institutions', createJsonHandler({ ...MINIMAL_DIRECTORY, institutions: [] })],
     ['no topics', createJsonHandler({ ...MINIMAL_DIRECTORY, topics: [] })],
+    ['duplicate topic ids', createJsonHandler({ ...MINIMAL_DIRECTORY, topics: duplicateTopics })],
     ['over 5 MB', createJsonHandler(buildDirectoryWithTopicBody('a'.repeat(MAX_RESPONSE_BYTES)))],
   ])('keeps the previous copy after a response with %s', async (_, handler) => {
     expect(await launchStore(handler)).toMatchObject(expectedState);

@@ -2,79 +2,92 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCalendarDate } from '../../domain/bogotaTime';
 import type { Helpline } from '../../domain/directory';
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
+import { formatInlineText } from '../../domain/topicMarkdown';
 import { buildWhatsappUrl } from '../../domain/whatsappUrl';
 import { useDiscreetMode, useServices, useStores } from '../../hooks/useAppContext';
-import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
-import { Tag, TagRow } from '../Tag';
+import type { IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Tag } from '../Tag';
 
 type Props = { helpline: Helpline };
 
+const HELPLINE_ICONS = new Map<string, IconName>([
+  ['linea-123', 'flash-outline'],
+  ['linea-purpura', 'chatbubbles-outline'],
+  ['una-llamada-de-vida', 'shield-checkmark-outline'],
+  ['linea-122', 'megaphone-outline'],
+  ['linea-106', 'heart-outline'],
+  ['linea-141', 'balloon-outline'],
+  ['linea-195', 'information-circle-outline'],
+  ['linea-155', 'map-outline'],
+  ['secretaria-mujer', 'business-outline'],
+]);
+
 export const HelplineCard = memo(function HelplineCard({ helpline }: Props): ReactNode {
-  const { t } = useTranslation('directory', { keyPrefix: 'helplines' });
+  const { t } = useTranslation(['directory', 'common']);
   const { linking } = useServices();
   const { call, toast } = useStores();
-  const language = useLanguage();
   const isDiscreet = useDiscreetMode();
-  const { name, description, phone, phoneLabel, phoneMenuOption, whatsapp, hours, source } =
-    helpline;
+  const { id, name, description, phone, phoneLabel, phoneMenuOption, whatsapp, hours } = helpline;
   const hasEmergencyColor = phone === CITY_EMERGENCY_NUMBER && !isDiscreet;
-  const sourceDate = source?.date && formatCalendarDate(source.date, language);
 
   function openWhatsapp(whatsappPhone: string): void {
     linking
       .openUrl(buildWhatsappUrl(whatsappPhone))
-      .catch(() => toast.showToast(t('whatsappFailed', { phone: whatsappPhone })));
+      .catch(() => toast.showToast(t('helplines.whatsappFailed', { phone: whatsappPhone })));
   }
 
   return (
     <Card>
-      <View style={styles.text}>
-        <AppText variant="subheading" role="heading">
-          {name}
-        </AppText>
-        <AppText>{description}</AppText>
+      <View style={styles.header}>
+        <IconBadge
+          icon={HELPLINE_ICONS.get(id) ?? 'call-outline'}
+          tone={hasEmergencyColor ? 'danger' : 'gradient'}
+        />
+        <View style={styles.title}>
+          <AppText variant="subheading" role="heading">
+            {name}
+          </AppText>
+          {hours ? <AppText variant="caption">{hours}</AppText> : null}
+        </View>
       </View>
-      {hours || phoneMenuOption ? (
-        <TagRow>
-          {hours ? <Tag tone="neutral" icon="time-outline" label={hours} /> : null}
-          {phoneMenuOption ? (
-            <Tag icon="keypad" label={t('menuOption', { option: phoneMenuOption })} />
-          ) : null}
-        </TagRow>
+      <AppText>{description}</AppText>
+      {phoneMenuOption ? (
+        <Tag icon="keypad" label={t('helplines.menuOption', { option: phoneMenuOption })} />
       ) : null}
-      <ButtonRow>
+      <View style={styles.actions}>
         <Button
-          variant={hasEmergencyColor ? 'danger' : 'tonal'}
+          variant={hasEmergencyColor ? 'danger' : 'outlined'}
           icon="call"
-          label={phoneLabel}
-          accessibilityLabel={t('callLabel', { name, phone: phoneLabel })}
+          label={t('common:call.callNumber', { phone: formatInlineText(phoneLabel) })}
+          accessibilityHint={name}
           onPress={() => call.dialPhone(phone)}
+          style={styles.button}
         />
         {whatsapp ? (
           <Button
             variant="tonal"
             icon="logo-whatsapp"
-            label={t('whatsapp')}
-            accessibilityLabel={t('whatsappLabel', { name })}
+            label={t('helplines.whatsapp')}
+            accessibilityLabel={`${t('helplines.whatsapp')}: ${name}`}
             onPress={() => openWhatsapp(whatsapp)}
+            style={styles.button}
           />
         ) : null}
-      </ButtonRow>
-      {source && (
-        <AppText variant="caption">
-          {t('source', { source: [source.name, sourceDate].filter(Boolean).join(', ') })}
-        </AppText>
-      )}
+      </View>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ text: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1, gap: spacing.xxs },
+  actions: { gap: spacing.sm },
+  button: { paddingHorizontal: spacing.sm },
+});

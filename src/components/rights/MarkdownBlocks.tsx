@@ -2,7 +2,15 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import { fontFamilies, makeStyles, radii, sizes, spacing, typography } from '../../theme';
+import {
+  fontFamilies,
+  makeStyles,
+  MAX_CHROME_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { AccentBar, Card } from '../Card';
 import { Icon } from '../Icon';
@@ -54,8 +62,12 @@ export function StepList({ items, firstNumber }: StepListProps): ReactNode {
         return (
           <View key={index} role="listitem" style={styles.row}>
             <View style={styles.stepMarker}>
-              <View style={styles.stepBadge}>
-                <AppText variant="captionStrong" color="onPrimary">
+              <View testID="chrome" style={styles.stepBadge}>
+                <AppText
+                  variant="captionStrong"
+                  color="onPrimary"
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                >
                   {firstNumber + index}
                 </AppText>
               </View>
@@ -107,11 +119,10 @@ const useStyles = makeStyles((colors) => ({
   stepSpacing: { paddingBottom: spacing.lg },
   stepMarker: { alignItems: 'center' },
   stepBadge: {
-    minWidth: STEP_BADGE_SIZE,
-    minHeight: STEP_BADGE_SIZE,
+    width: STEP_BADGE_SIZE,
+    height: STEP_BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },

@@ -15,12 +15,10 @@ export const directory: typeof spanish = {
   helplines: {
     traces:
       'Calls and WhatsApp chats stay on your phone. If someone checks it, you can delete them afterwards.',
-    callLabel: 'Call {{name}}: {{phone}}',
-    whatsapp: 'WhatsApp',
-    whatsappLabel: 'WhatsApp {{name}}',
+    whatsapp: 'Chat on WhatsApp',
     whatsappFailed: 'WhatsApp did not open. The number is {{phone}}.',
-    menuOption: 'Option {{option}}',
-    source: 'Source: {{source}}',
+    menuOption: 'Choose option {{option}}',
+    sources: 'Sources of these details',
     emptyTitle: 'This copy has no helplines',
     emptyMessage: 'The emergency call still works.',
   },

@@ -13,12 +13,10 @@ export const directory = {
   helplines: {
     traces:
       'Las llamadas y los chats de WhatsApp quedan en tu teléfono. Si alguien lo revisa, puedes borrarlos después.',
-    callLabel: 'Llamar a {{name}}: {{phone}}',
-    whatsapp: 'WhatsApp',
-    whatsappLabel: 'WhatsApp de {{name}}',
+    whatsapp: 'Escribir por WhatsApp',
     whatsappFailed: 'No se pudo abrir WhatsApp. El número es {{phone}}.',
-    menuOption: 'Opción {{option}}',
-    source: 'Fuente: {{source}}',
+    menuOption: 'Marca la opción {{option}}',
+    sources: 'Fuentes de estos datos',
     emptyTitle: 'No hay líneas en esta copia',
     emptyMessage: 'La llamada de emergencia sigue funcionando.',
   },

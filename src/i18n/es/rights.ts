@@ -10,7 +10,7 @@ export const rights = {
     resultCount_other: '{{count}} temas te pueden servir',
     privacy: 'La app no guarda ni envía lo que buscas.',
     noMatchTitle: 'No encontramos ese tema',
-    noMatchMessage: 'Puedes probar con otras palabras, como «me amenaza» o «hijos».',
+    noMatchMessage: 'Puedes probar con otras palabras, como «me\u00a0amenaza» o «hijos».',
     showAll: 'Ver todos los temas',
   },
   situation: {
