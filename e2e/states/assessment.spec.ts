@@ -84,7 +84,7 @@ defineState('assessment-list-delete-confirmation', async (app) => {
 });
 
 defineState('assessment-list-unreadable', (app) =>
-  openList(app, { corruptRecordNames: ['assessments'] }),
+  openList(app, { corruptRecordNames: ['assessments', 'assessmentDraft'] }),
 );
 
 defineState('assessment-setting', async (app) => {
@@ -143,6 +143,13 @@ for (const [name, draft, textKey] of [
 defineState('assessment-result-changes', async (app) => {
   await openList(app, { assessments: SAMPLE_ASSESSMENTS });
   await app.pressControl(app.t('result:levelLabels.high'));
+  await app.scrollToText(app.t('result:changes.title'));
+});
+
+defineState('assessment-result-collapsed-signs', async (app) => {
+  await openList(app, { assessments: SAMPLE_ASSESSMENTS });
+  await app.pressControl(app.t('result:levelLabels.high'));
+  await app.scrollToText(app.t('result:signList.showAll', { signCount: 7 }));
 });
 
 defineState('assessment-result-discard-confirmation', async (app) => {
@@ -151,7 +158,7 @@ defineState('assessment-result-discard-confirmation', async (app) => {
 });
 
 defineState('assessment-result-saved', (app) =>
-  saveResult(app, { assessments: SAMPLE_ASSESSMENTS }),
+  saveResult(app, { assessments: SAMPLE_ASSESSMENTS, settings: { pinOfferShown: true } }),
 );
 
 defineState('assessment-result-save-failed', (app) =>
@@ -162,3 +169,7 @@ defineState('assessment-result-save-limit', async (app) => {
   await saveResult(app, { assessments: createSampleAssessments(MAX_SAVED_ASSESSMENTS) });
   await app.getText(app.t('result:saving.failedTitle')).waitFor();
 });
+
+defineState('assessment-result-save-unreadable', (app) =>
+  saveResult(app, { corruptRecordNames: ['assessments'] }),
+);

@@ -1,6 +1,7 @@
 import type { Assessment } from './assessment';
 import type { HelpLink, ProtectionScope } from './helpLink';
 import { countRiskFactors, type RiskFactor } from './riskFactors';
+import type { SignId } from './signs';
 
 export type AdviceId =
   | 'selfHarm'
@@ -11,7 +12,7 @@ export type AdviceId =
   | 'injuries'
   | 'separation'
   | 'controlPattern'
-  | 'nonPhysicalViolence'
+  | 'protectionMeasures'
   | 'stalking'
   | 'sexualHarassment'
   | 'workHarassment'
@@ -28,9 +29,27 @@ export type Advice = {
   requiresSign?: boolean;
   /** Shown above the signs, because a delay in reading it can harm her. */
   isImmediate?: boolean;
-  /** Besides protection, which any sign links to, and information, which every result links to. */
+  /** `selectHelpLinks` adds protection and information. */
   purposes?: readonly ('health' | 'justice')[];
 };
+
+/** Signs whose aggressor is a partner, an ex-partner or a relative. */
+const FAMILY_VIOLENCE_SIGNS: readonly SignId[] = [
+  'intimidation',
+  'economic_control',
+  'coercive_control',
+  'monitoring',
+  'blackmail',
+  'escalation',
+  'separation',
+  'physical_violence',
+  'sexual_violence',
+  'strangulation',
+  'weapon',
+  'death_threat',
+  'fear_for_life',
+  'partner_pursuit',
+];
 
 /** In display order. */
 const ADVICE: readonly Advice[] = [
@@ -56,8 +75,8 @@ const ADVICE: readonly Advice[] = [
     minFactorCount: 2,
   },
   {
-    id: 'nonPhysicalViolence',
-    factors: ['intimidation', 'economic_control', 'coercive_control', 'blackmail', 'escalation'],
+    id: 'protectionMeasures',
+    factors: FAMILY_VIOLENCE_SIGNS,
   },
   {
     id: 'stalking',
@@ -82,13 +101,18 @@ export function selectAdvice(assessment: Assessment): Advice[] {
   });
 }
 
-function getProtectionScopes({ setting, signs }: Assessment): ProtectionScope[] {
-  return signs.map(({ id }) =>
-    setting === 'private' || id === 'partner_pursuit' ? 'family' : 'non_family',
-  );
+function getProtectionScopes({ signs }: Assessment): ProtectionScope[] {
+  return signs
+    .filter(({ id }) => id !== 'self_harm')
+    .map(({ id }) =>
+      FAMILY_VIOLENCE_SIGNS.some((signId) => signId === id) ? 'family' : 'non_family',
+    );
 }
 
 export function selectHelpLinks(assessment: Assessment): HelpLink[] {
   const purposes = selectAdvice(assessment).flatMap((advice) => advice.purposes ?? []);
-  return [...new Set<HelpLink>([...getProtectionScopes(assessment), ...purposes, 'information'])];
+  const links = new Set<HelpLink>([...getProtectionScopes(assessment), ...purposes, 'information']);
+  // `non_family` already lists the offices that take reports.
+  if (links.has('non_family')) links.delete('justice');
+  return [...links];
 }

@@ -1,6 +1,6 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-const MIN_REGULAR_HEIGHT = 760;
+const MIN_REGULAR_HEIGHT = 780;
 
 export function useIsShortScreen(): boolean {
   return useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;

@@ -12,6 +12,7 @@ import { EmptyState } from '../components/EmptyState';
 import { Footnote } from '../components/Footnote';
 import { HeroCard } from '../components/HeroCard';
 import { ListGroup } from '../components/ListGroup';
+import { Notice } from '../components/Notice';
 import { RecordGuard } from '../components/RecordGuard';
 import { SafetyPlanRow } from '../components/safetyPlan/SafetyPlanRow';
 import { Screen, screenContentStyle } from '../components/Screen';
@@ -30,7 +31,7 @@ export function AssessmentListScreen(): ReactNode {
   const navigation = useNavigation();
   const { assessments, assessmentDraft } = useStores();
   const { status, data: history } = useStore(assessments);
-  const draft = useStore(assessmentDraft, (state) => state.data);
+  const { status: draftStatus, data: draft } = useStore(assessmentDraft);
   const [assessmentToDelete, setAssessmentToDelete] = useState<Assessment | null>(null);
   const isShortScreen = useIsShortScreen();
   const hasHistory = history.length > 0;
@@ -45,6 +46,13 @@ export function AssessmentListScreen(): ReactNode {
   const header = (
     <>
       {draft && <DraftCard draft={draft} />}
+      {draftStatus === 'unreadable' && (
+        <Notice
+          tone="warning"
+          message={t('draft.unreadable')}
+          action={{ label: t('common:actions.retry'), onPress: assessmentDraft.load }}
+        />
+      )}
       {hasHistory && !draft && !isShortScreen && (
         <HeroCard title={t('list.heroTitle')} message={t('list.heroMessage')} />
       )}

@@ -7,6 +7,7 @@ import { ResultContent } from '../components/assessment/ResultContent';
 import { SaveFailureDialog } from '../components/assessment/SaveFailureDialog';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
+import { Notice } from '../components/Notice';
 import { Dialog } from '../components/overlay/Dialog';
 import { PinOfferDialog } from '../components/pin/PinOfferDialog';
 import { Screen } from '../components/Screen';
@@ -22,7 +23,7 @@ export function AssessmentResultScreen({
 }: ScreenProps<'AssessmentResult'>): ReactNode {
   const { assessment } = route.params;
   const { t } = useTranslation(['result', 'common']);
-  const { assessments, toast } = useStores();
+  const { assessments } = useStores();
   const previous = useStore(assessments, ({ data }) => findPreviousAssessment(assessment, data));
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'saved'>('idle');
   const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
@@ -37,7 +38,6 @@ export function AssessmentResultScreen({
     const outcome = await pendingOutcome;
     if (outcome === 'saved') {
       setSaveStatus('saved');
-      toast.showToast(t('saving.done'));
     } else {
       setSaveStatus('idle');
       setSaveFailure(outcome);
@@ -49,7 +49,15 @@ export function AssessmentResultScreen({
 
   function renderFooter(): ReactNode {
     if (assessment.saved) return null;
-    if (saveStatus === 'saved') return <Button label={t('saving.openList')} onPress={openList} />;
+    if (saveStatus === 'saved') {
+      // A toast would hide the emergency buttons.
+      return (
+        <>
+          <Notice isAnnounced icon="lock-closed-outline" message={t('saving.done')} />
+          <Button label={t('saving.openList')} onPress={openList} />
+        </>
+      );
+    }
     return (
       <ButtonRow>
         <Button
@@ -73,6 +81,7 @@ export function AssessmentResultScreen({
       {isConfirming && saveStatus === 'idle' && (
         <Dialog
           icon="trash-outline"
+          tone="danger"
           title={t('leave.title')}
           message={t('leave.message')}
           actions={[

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function SafetyPlanScreen({ navigation, route }: ScreenProps<'SafetyPlan'>): ReactNode {
   const { t } = useTranslation(['safetyPlan', 'common']);
   const { assessments, safetyPlan } = useStores();
-  const checkedStepIds = useStore(safetyPlan, (state) => state.data);
+  const { status, data: checkedStepIds } = useStore(safetyPlan);
   const latestAssessment = useStore(assessments, (state) => state.data[0] ?? null);
   const sections = orderPlanSections(route.params?.assessment ?? latestAssessment);
   const prioritySections = sections.filter(({ isPriority }) => isPriority);
@@ -35,7 +35,7 @@ export function SafetyPlanScreen({ navigation, route }: ScreenProps<'SafetyPlan'
 
   return (
     <Screen title={t('common:features.safetyPlan')} onBack={navigation.goBack}>
-      <HeroCard title={t('heroTitle')} message={t('heroMessage')} />
+      {status === 'ready' && <HeroCard title={t('heroTitle')} message={t('heroMessage')} />}
       {/* Only the progress is guarded: the advice stays readable without the stored ticks. */}
       <RecordGuard store={safetyPlan}>
         <PlanProgress checkedStepIds={checkedStepIds} />

@@ -43,7 +43,7 @@ const ADVICE_VIEWS: Record<AdviceId, { icon: IconName; tone?: Tone; button?: Rea
   injuries: { icon: 'bandage-outline' },
   separation: { icon: 'footsteps-outline' },
   controlPattern: { icon: 'alert-circle-outline' },
-  nonPhysicalViolence: { icon: 'document-text-outline' },
+  protectionMeasures: { icon: 'document-text-outline' },
   stalking: { icon: 'create-outline' },
   sexualHarassment: { icon: 'hand-left-outline' },
   workHarassment: { icon: 'briefcase-outline' },

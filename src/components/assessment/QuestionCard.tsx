@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isSingleEventQuestion, type Question, type QuestionSubject } from '../../domain/questions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -15,8 +16,8 @@ import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 import { HelplineText } from './HelplineText';
 
-type Props = { question: Question; isCompact: boolean };
-
+/** Below this height, the longest question needs smaller type to fit above its options. */
+const MIN_HEIGHT_FOR_FULL_CARD = 660;
 const ENTERING_ANIMATION = FadeIn.duration(160);
 
 const SUBJECT_ICONS: Record<QuestionSubject, IconName> = {
@@ -32,9 +33,10 @@ const SUBJECT_ICONS: Record<QuestionSubject, IconName> = {
   work: 'briefcase-outline',
 };
 
-export function QuestionCard({ question, isCompact }: Props): ReactNode {
+export function QuestionCard({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation(['assessment', 'questions']);
   const [isReasonOpen, setIsReasonOpen] = useState(false);
+  const isCompact = useSafeAreaFrame().height < MIN_HEIGHT_FOR_FULL_CARD;
   const text = t(`questions:${question.id}.text`);
   useAnnouncement(text);
 
@@ -67,11 +69,16 @@ export function QuestionCard({ question, isCompact }: Props): ReactNode {
         </Touchable>
       </Card>
       {isReasonOpen && (
-        <Sheet title={t('question.why')} onDismiss={() => setIsReasonOpen(false)}>
+        <Sheet
+          title={t('question.why')}
+          footer={
+            <Button label={t('question.understood')} onPress={() => setIsReasonOpen(false)} />
+          }
+          onDismiss={() => setIsReasonOpen(false)}
+        >
           <AppText isCentered style={styles.reason}>
             <HelplineText text={t(`questions:${question.id}.reason`)} />
           </AppText>
-          <Button label={t('question.understood')} onPress={() => setIsReasonOpen(false)} />
         </Sheet>
       )}
     </Animated.View>

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
     marginTop: -spacing.sm,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.xs,
   },
   position: { flexGrow: 1 },
   saveButton: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.tile },

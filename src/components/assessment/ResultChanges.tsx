@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import type { Assessment } from '../../domain/assessment';
 import { getNewSigns } from '../../domain/assessmentHistory';
@@ -9,7 +10,6 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
 import { Section } from '../Section';
 import { LevelTag } from './LevelTag';
 import { NewSignsText } from './NewSignsText';
@@ -19,7 +19,7 @@ type Props = { assessment: Assessment; previous: Assessment };
 function DatedLevel({ assessment }: { assessment: Assessment }): ReactNode {
   return (
     <View style={styles.datedLevel}>
-      <AppText variant="caption">{formatDate(assessment.createdAt, useLanguage())}</AppText>
+      <AppText variant="control">{formatDate(assessment.createdAt, useLanguage())}</AppText>
       <LevelTag assessment={assessment} />
     </View>
   );
@@ -31,11 +31,9 @@ export function ResultChanges({ assessment, previous }: Props): ReactNode {
   return (
     <Section title={t('changes.title')}>
       <Card>
-        <View style={styles.levels}>
-          <DatedLevel assessment={previous} />
-          <Icon name="arrow-forward" color="textMuted" />
-          <DatedLevel assessment={assessment} />
-        </View>
+        <DatedLevel assessment={previous} />
+        <DatedLevel assessment={assessment} />
+        <Divider bold />
         {newSigns.length > 0 ? (
           <NewSignsText signs={newSigns} />
         ) : (
@@ -49,6 +47,11 @@ export function ResultChanges({ assessment, previous }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  levels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  datedLevel: { flexShrink: 1, gap: spacing.xs },
+  datedLevel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 });

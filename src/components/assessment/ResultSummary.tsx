@@ -8,6 +8,8 @@ import {
   type Assessment,
   type RiskLevel,
 } from '../../domain/assessment';
+import { formatDate } from '../../domain/bogotaTime';
+import { useLanguage } from '../../hooks/useLanguage';
 import { radii, spacing, toneColors, useColors } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -38,10 +40,16 @@ function LevelScale({ activeLevel }: { activeLevel: RiskLevel }): ReactNode {
 
 export function ResultSummary({ assessment }: { assessment: Assessment }): ReactNode {
   const { t } = useTranslation('result');
+  const language = useLanguage();
   const kind = getResultKind(assessment);
   return (
     <Card>
-      <LevelTag assessment={assessment} />
+      <View style={styles.header}>
+        <LevelTag assessment={assessment} />
+        {assessment.saved && (
+          <AppText variant="caption">{formatDate(assessment.createdAt, language)}</AppText>
+        )}
+      </View>
       <View style={styles.text}>
         <AppText role="heading" variant="heading">
           {t(`summaries.${kind}.title`)}
@@ -57,6 +65,13 @@ export function ResultSummary({ assessment }: { assessment: Assessment }): React
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   text: { gap: spacing.sm },
   scale: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xxs },
   segment: { flex: 1, gap: spacing.xs },

@@ -13,7 +13,7 @@ import { Tag, TagRow } from '../Tag';
 
 type Props = { signs: readonly DetectedSign[]; newSigns: readonly DetectedSign[] };
 
-/** A longer list starts collapsed, so that the next steps stay near. */
+/** A longer list starts collapsed, so that the next steps stay near. Urgent signs always show. */
 const COLLAPSED_SIGN_COUNT = 4;
 
 function SignRow({ sign, isNew }: { sign: DetectedSign; isNew: boolean }): ReactNode {
@@ -45,14 +45,16 @@ function SignRow({ sign, isNew }: { sign: DetectedSign; isNew: boolean }): React
 
 export function SignList({ signs, newSigns }: Props): ReactNode {
   const { t } = useTranslation('result');
-  const [isExpanded, setIsExpanded] = useState(signs.length <= COLLAPSED_SIGN_COUNT + 1);
-  const visibleSigns = isExpanded ? signs : signs.slice(0, COLLAPSED_SIGN_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleSigns = signs.filter(
+    (sign, index) => isExpanded || sign.isUrgent || index < COLLAPSED_SIGN_COUNT,
+  );
   return (
     <ListGroup>
       {visibleSigns.map((sign) => (
         <SignRow key={sign.id} sign={sign} isNew={newSigns.includes(sign)} />
       ))}
-      {!isExpanded && (
+      {visibleSigns.length < signs.length && (
         <Button
           variant="text"
           icon="chevron-down"

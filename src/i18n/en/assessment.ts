@@ -41,6 +41,7 @@ export const assessment: typeof spanish = {
     tag: 'Draft',
     resume: 'Resume check',
     save: 'Save draft',
+    unreadable: 'You have a draft that we could not open.',
     saved: 'Draft saved',
     deleteLabel: 'Delete the draft',
     deleteTitle: 'Delete the draft?',

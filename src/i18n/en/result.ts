@@ -56,7 +56,7 @@ export const result: typeof spanish = {
     psychological: 'Psychological violence',
     economic: 'Economic violence',
     warning: 'Warning sign',
-    health: 'Your emotional health',
+    health: 'Mental health',
   },
   purpleLine: {
     title: 'Línea Púrpura',
@@ -71,7 +71,7 @@ export const result: typeof spanish = {
       'If the person who worries you is your partner, ex-partner or a relative, you can also do the “Home or partner” check.',
   },
   saving: {
-    done: 'Saved on this phone only',
+    done: 'Result saved',
     openList: 'See my checks',
     failedTitle: 'The result was not saved',
     unreadable:
@@ -128,7 +128,7 @@ export const result: typeof spanish = {
       message:
         'Together, these signs can mean serious danger even if nobody hits you, above all if you plan to separate or just have.',
     },
-    nonPhysicalViolence: {
+    protectionMeasures: {
       title: 'Learn about protection measures',
       message:
         'They are orders to stop the violence, including psychological and economic violence. Asking is free. That person will be told and summoned, so get help to plan your safety first.',

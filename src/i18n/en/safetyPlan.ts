@@ -2,8 +2,8 @@ import type { safetyPlan as spanish } from '../es/safetyPlan';
 
 export const safetyPlan: typeof spanish = {
   heroTitle: 'One step at a time',
-  heroMessage: 'Choose only what is safe for you.',
-  invitation: 'Steps to protect yourself, at your pace',
+  heroMessage: 'You do not have to do it all. Choose what is safe for you.',
+  invitation: 'Step by step, at your pace',
   progress: '{{checkedCount}} of {{stepCount}} steps',
   unreadable: 'The step was not ticked because your saved progress does not open.',
   progressTitle: 'Your progress',

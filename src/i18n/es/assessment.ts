@@ -38,6 +38,7 @@ export const assessment = {
     tag: 'Borrador',
     resume: 'Seguir respondiendo',
     save: 'Guardar borrador',
+    unreadable: 'Tienes un borrador que no pudimos abrir.',
     saved: 'Borrador guardado',
     deleteLabel: 'Borrar el borrador',
     deleteTitle: '¿Borrar el borrador?',

@@ -56,7 +56,7 @@ export const result = {
     psychological: 'Violencia psicológica',
     economic: 'Violencia económica',
     warning: 'Señal de alerta',
-    health: 'Tu salud emocional',
+    health: 'Salud mental',
   },
   purpleLine: {
     title: 'Línea Púrpura',
@@ -71,7 +71,7 @@ export const result = {
       'Si quien te preocupa es tu pareja, tu expareja o un familiar, puedes hacer también el chequeo «En casa o en pareja».',
   },
   saving: {
-    done: 'Guardado solo en este teléfono',
+    done: 'Resultado guardado',
     openList: 'Ver mis chequeos',
     failedTitle: 'El resultado no se guardó',
     unreadable:
@@ -128,7 +128,7 @@ export const result = {
       message:
         'Estas señales juntas pueden indicar un peligro grave aunque no haya golpes, sobre todo si piensas separarte o acabas de hacerlo.',
     },
-    nonPhysicalViolence: {
+    protectionMeasures: {
       title: 'Conocer las medidas de protección',
       message:
         'Son órdenes para que la violencia pare, también la psicológica y la económica. Pedirlas es gratis. A esa persona le avisarán y la citarán: pide ayuda para preparar tu seguridad antes.',

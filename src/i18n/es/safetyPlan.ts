@@ -1,7 +1,7 @@
 export const safetyPlan = {
   heroTitle: 'Un paso a la vez',
-  heroMessage: 'Elige solo lo que sea seguro para ti.',
-  invitation: 'Pasos para cuidarte, a tu ritmo',
+  heroMessage: 'No tienes que hacerlo todo. Elige lo que sea seguro para ti.',
+  invitation: 'Paso a paso, a tu ritmo',
   progress: '{{checkedCount}} de {{stepCount}} pasos',
   unreadable: 'No se pudo marcar porque tu avance guardado no abre.',
   progressTitle: 'Tu avance',
