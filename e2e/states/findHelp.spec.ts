@@ -31,7 +31,7 @@ for (const group of ['information', 'health', 'protection', 'justice', 'police']
 defineState('help-scrolled', async (app) => {
   await openFindHelp(app, LOCATION_GRANTED);
   await pressChip(app, 'groups.protection');
-  await app.scrollToText(/^Comisaría de Familia Santa/);
+  await app.scrollToText('Comisaría de Familia Los Mártires');
 });
 
 defineState('help-open-at-night', async (app) => {

@@ -9,6 +9,7 @@ const MIN_DELTA = 0.006;
 const PADDING_FACTOR = 1.4;
 const NEARBY_POINT_COUNT = 6;
 const MAX_ORIGIN_DISTANCE_M = 50_000;
+const URBAN_RADIUS_M = 25_000;
 
 function getRange(values: number[]): { center: number; delta: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
@@ -30,12 +31,16 @@ export function getEnclosingRegion(points: Coordinates[]): MapRegion {
 
 /**
  * Encloses `origin` and the first of `points`, which are sorted by distance from it. Without an
- * origin, or with one outside the city, it encloses every point.
+ * origin, or with one outside the city, it encloses the urban points: those in rural Sumapaz
+ * would shrink the city to one cluster.
  */
 export function getResultsRegion(points: Coordinates[], origin: Coordinates | null): MapRegion {
   const [nearestPoint] = points;
   if (origin && nearestPoint && getDistanceM(origin, nearestPoint) <= MAX_ORIGIN_DISTANCE_M) {
     return getEnclosingRegion([origin, ...points.slice(0, NEARBY_POINT_COUNT)]);
   }
-  return getEnclosingRegion(points);
+  const urbanPoints = points.filter(
+    (point) => getDistanceM(BOGOTA_REGION, point) <= URBAN_RADIUS_M,
+  );
+  return getEnclosingRegion(urbanPoints.length > 0 ? urbanPoints : points);
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { Institution } from '../domain/directory';
 import {
@@ -11,13 +11,11 @@ import { getInstitutionIndex, sortByDistance } from '../domain/institutionIndex'
 import type { OpeningCalendar } from '../domain/openingHours';
 import { useOrigin } from './useOrigin';
 
-/** The results follow `currentFilter` in a deferred render, so a chip or a key responds first. */
 export function useInstitutionResults(
   institutions: Institution[],
-  currentFilter: InstitutionFilter,
+  filter: InstitutionFilter,
   calendar: OpeningCalendar,
 ): OpenEntries {
-  const filter = useDeferredValue(currentFilter);
   const origin = useOrigin();
   const { entries, findMatches } = getInstitutionIndex(institutions);
   const sortedEntries = useMemo(

@@ -51,23 +51,25 @@ export function InstitutionRouteScreen({
         </View>
       </View>
       <OriginControl relation="from" />
-      <SegmentedControl
-        label={t('route.modeLabel')}
-        options={TRAVEL_MODES.map((value) => ({
-          value,
-          label: t(`route.modes.${value}`),
-          icon: TRAVEL_MODE_ICONS[value],
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
       {origin ? (
-        <RouteDirections
-          origin={origin}
-          destination={destination}
-          mode={mode}
-          onBackToList={() => navigation.pop(SCREEN_COUNT_ABOVE_LIST)}
-        />
+        <>
+          <SegmentedControl<TravelMode>
+            label={t('route.modeLabel')}
+            options={TRAVEL_MODES.map((value) => ({
+              value,
+              label: t(`route.modes.${value}`),
+              icon: TRAVEL_MODE_ICONS[value],
+            }))}
+            value={mode}
+            onChange={setMode}
+          />
+          <RouteDirections
+            origin={origin}
+            destination={destination}
+            mode={mode}
+            onBackToList={() => navigation.pop(SCREEN_COUNT_ABOVE_LIST)}
+          />
+        </>
       ) : (
         <EmptyState
           icon="navigate-outline"

@@ -63,6 +63,11 @@ test('the results region ignores an origin in another city', () => {
   expect(getResultsRegion([point], { lat: 6.2, lon: -75.6 })).toMatchObject(point);
 });
 
+test('without an origin, the results region leaves out rural points', () => {
+  const urbanPoint = { lat: 4.6, lon: -74.1 };
+  expect(getResultsRegion([{ lat: 4.0, lon: -74.3 }, urbanPoint], null)).toMatchObject(urbanPoint);
+});
+
 test('the iOS maps link holds only the destination', () => {
   expect(buildMapsAppUrl(buildEntry('A'), 'ios')).toBe(
     'https://maps.apple.com/?daddr=4.60000,-74.07600',

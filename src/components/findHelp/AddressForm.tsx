@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MAX_ADDRESS_LENGTH } from '../../domain/origin';
 import { useStores } from '../../hooks/useAppContext';
@@ -11,6 +12,18 @@ import { Dialog } from '../overlay/Dialog';
 import { SearchField } from '../SearchField';
 
 type Props = { address: string; onChangeAddress(address: string): void };
+
+const MIN_WIDTH_FOR_LOCATE_LABEL = 360;
+
+function LocateButton({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation('findHelp');
+  const label = t('origin.locate');
+  return useSafeAreaFrame().width >= MIN_WIDTH_FOR_LOCATE_LABEL ? (
+    <Chip icon="navigate" label={label} onPress={onPress} />
+  ) : (
+    <IconButton icon="navigate" variant="tonal" label={label} onPress={onPress} />
+  );
+}
 
 /** The address box, and the button that uses the phone's location instead. */
 export function AddressForm({ address, onChangeAddress }: Props): ReactNode {
@@ -63,7 +76,7 @@ export function AddressForm({ address, onChangeAddress }: Props): ReactNode {
           onPress={submitAddress}
         />
       ) : (
-        <Chip icon="navigate" label={t('origin.locate')} onPress={handleLocatePress} />
+        <LocateButton onPress={handleLocatePress} />
       )}
       {isExplainingPermission && (
         <Dialog

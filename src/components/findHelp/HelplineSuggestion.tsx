@@ -13,12 +13,22 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 
-type BannerProps = { icon: IconName; title: string; description: string; onPress(): void };
+type BannerProps = {
+  icon: IconName;
+  title: string;
+  description: string;
+  accessibilityHint?: string;
+  onPress(): void;
+};
 
-function Banner({ icon, title, description, onPress }: BannerProps): ReactNode {
+function Banner({ icon, title, description, accessibilityHint, onPress }: BannerProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={styles.banner}>
+    <Touchable
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress()}
+      style={styles.banner}
+    >
       <View style={styles.text}>
         <AppText variant="captionStrong" color="primary">
           {title}
@@ -64,6 +74,7 @@ export function HelplineSuggestion({ helplineId }: Props): ReactNode {
       icon="call"
       title={name.includes(phoneLabel) ? name : `${name} · ${nonBreakingPhone}`}
       description={t(`helplines.${helplineId}`)}
+      accessibilityHint={t('callName', { name })}
       onPress={() => call.dialPhone(phoneLabel)}
     />
   );

@@ -15,7 +15,7 @@ import { AccentBar, Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Tag, TagRow } from '../Tag';
 import { DialingInstructions } from './DialingInstructions';
-import { OpeningTag, PurposeTag } from './InstitutionTags';
+import { OpeningTag, PurposeLabel } from './InstitutionTags';
 
 type Props = { entry: InstitutionEntry; calendar: OpeningCalendar };
 
@@ -38,8 +38,11 @@ export const InstitutionCard = memo(function InstitutionCard({
       >
         <AccentBar />
         <View style={styles.content}>
-          <View style={[styles.text, phone ? styles.textBesideButton : null]}>
-            <AppText variant="bodyStrong">{name}</AppText>
+          <View style={styles.text}>
+            <View style={[styles.title, phone ? styles.titleBesideButton : null]}>
+              <PurposeLabel entry={entry} />
+              <AppText variant="bodyStrong">{name}</AppText>
+            </View>
             <AppText variant="caption">{[address, locality].filter(Boolean).join(' · ')}</AppText>
             <DialingInstructions institution={institution} />
           </View>
@@ -48,7 +51,6 @@ export const InstitutionCard = memo(function InstitutionCard({
               <Tag icon="navigate" label={formatDistance(distanceM, language)} />
             )}
             <OpeningTag periods={openingPeriods} calendar={calendar} />
-            <PurposeTag entry={entry} />
           </TagRow>
         </View>
       </Card>
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 10, padding: spacing.md },
   content: { flex: 1, gap: spacing.sm },
   text: { gap: spacing.xxs },
-  textBesideButton: { minHeight: sizes.touchTarget, paddingRight: sizes.touchTarget + spacing.xs },
-  callButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  title: { gap: spacing.xs },
+  titleBesideButton: { paddingRight: sizes.touchTarget },
+  callButton: { position: 'absolute', top: 10, right: 10 },
 });

@@ -27,11 +27,20 @@ import { ResultsSummary } from './ResultsSummary';
 type Props = { institutions: Institution[]; initialFilter: InstitutionFilter };
 
 const RENDER_BATCH_SIZE = 4;
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 5;
 const NO_ENTRIES: InstitutionEntry[] = [];
 
 function getEntryKey(entry: InstitutionEntry): string {
   return entry.institution.id;
+}
+
+/** Says what she can get without a journey. */
+function FilterAdvice({ filter }: { filter: InstitutionFilter }): ReactNode {
+  const { t } = useTranslation('findHelp');
+  if (filter.groups.includes('health')) {
+    return <Notice icon="medkit-outline" message={t('healthAdvice')} />;
+  }
+  return <HelplineSuggestion helplineId={getFilterHelplineId(filter)} />;
 }
 
 /** The map replaces the rows of the same list, so the controls keep their text and their focus. */
@@ -76,11 +85,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
       {!showsMap && (
         <>
           <OutdatedDirectoryNotice />
-          {filter.groups.includes('health') ? (
-            <Notice icon="medkit-outline" message={t('healthAdvice')} />
-          ) : (
-            <HelplineSuggestion helplineId={getFilterHelplineId(filter)} />
-          )}
+          {filter.query === '' && <FilterAdvice filter={filter} />}
           <ResultsSummary resultCount={entries.length} trailing={openNowChip} />
         </>
       )}
@@ -94,7 +99,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
           {t('results.unknownHours', { count: unknownHoursCount })}
         </Footnote>
       )}
-      {filter.groups.length > 0 && <HelplinesLink />}
+      {(filter.groups.length > 0 || filter.query !== '') && <HelplinesLink />}
     </View>
   );
 

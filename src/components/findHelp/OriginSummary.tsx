@@ -34,14 +34,16 @@ export function OriginSummary({ origin, relation }: Props): ReactNode {
     <View style={styles.container}>
       <Touchable onPress={() => geo.startAddressEntry()} style={styles.row}>
         <Icon name={address ? 'location' : 'navigate'} size={20} />
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <AppText variant="control">{title}</AppText>
-            {note !== '' && <AppText variant="caption">{note}</AppText>}
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText variant="control" style={styles.title}>
+              {title}
+            </AppText>
+            <AppText variant="captionStrong" color="primary">
+              {t('origin.change')}
+            </AppText>
           </View>
-          <AppText variant="captionStrong" color="primary">
-            {t('origin.change')}
-          </AppText>
+          {note !== '' && <AppText variant="caption">{note}</AppText>}
         </View>
       </Touchable>
       {address && address.alternatives.length > 0 && (
@@ -83,14 +85,9 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: 160 },
+  text: { flex: 1 },
   alternatives: { borderTopWidth: 1, borderColor: colors.outline },
   alternativesTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -69,6 +69,6 @@ const useStyles = makeStyles((colors) => ({
   },
   filterControl: { position: 'absolute', top: spacing.sm, left: spacing.lg },
   // The bottom offset keeps the map provider's logo visible.
-  cards: { position: 'absolute', right: 0, bottom: spacing.xxxl, left: 0, maxHeight: '62%' },
+  cards: { position: 'absolute', right: 0, bottom: spacing.xxxl, left: 0, maxHeight: '66%' },
   cardList: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

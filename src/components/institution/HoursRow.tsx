@@ -13,6 +13,11 @@ import { ListRow } from '../ListRow';
 
 type Props = { institution: Institution; calendar: OpeningCalendar };
 
+/** Keeps a time such as `4:00 p. m.` on one line. */
+function preventTimeWrapping(hours: string): string {
+  return hours.replace(/ (?=[apm]\.)/g, '\u00A0');
+}
+
 function describeStatus(status: OpeningStatus, t: TFunction<'institution'>): string | null {
   if (status.kind === 'unknown') return t('hours.unknown');
   if (status.kind === 'open') {
@@ -36,7 +41,7 @@ export function HoursRow({ institution, calendar }: Props): ReactNode {
   return (
     <ListRow
       icon="time-outline"
-      title={institution.hours || t('hours.unknownTitle')}
+      title={institution.hours ? preventTimeWrapping(institution.hours) : t('hours.unknownTitle')}
       description={sentences.filter(Boolean).join(' ')}
     />
   );

@@ -2,15 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getEntryGroups } from '../../domain/institutionFilter';
 import type { InstitutionEntry } from '../../domain/institutionIndex';
 import type { OpeningCalendar } from '../../domain/openingHours';
 import { makeStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { getHelpGroupIcon } from '../findHelp/helpGroupIcons';
-import { OpeningTag, PurposeTag } from '../findHelp/InstitutionTags';
-import { IconBadge } from '../IconBadge';
-import { TagRow } from '../Tag';
+import { OpeningTag, PurposeLabel } from '../findHelp/InstitutionTags';
 
 type Props = { entry: InstitutionEntry; calendar: OpeningCalendar };
 
@@ -27,19 +23,16 @@ export function InstitutionHeading({ entry, calendar }: Props): ReactNode {
   const description = useDescription(entry);
   return (
     <>
-      <AppText variant="title" role="heading">
-        {entry.institution.name}
-      </AppText>
-      <TagRow>
+      <View style={styles.title}>
+        <PurposeLabel entry={entry} />
+        <AppText variant="heading" role="heading">
+          {entry.institution.name}
+        </AppText>
         <OpeningTag periods={entry.institution.openingPeriods} calendar={calendar} />
-        <PurposeTag entry={entry} />
-      </TagRow>
+      </View>
       {description && (
         <View style={styles.summary}>
-          <IconBadge tone="gradient" icon={getHelpGroupIcon(getEntryGroups(entry)[0])} />
-          <AppText color="text" style={styles.description}>
-            {description}
-          </AppText>
+          <AppText color="text">{description}</AppText>
         </View>
       )}
     </>
@@ -47,12 +40,10 @@ export function InstitutionHeading({ entry, calendar }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
+  title: { gap: spacing.sm, paddingTop: spacing.xs },
   summary: {
-    flexDirection: 'row',
-    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.primaryContainer,
   },
-  description: { flex: 1, alignSelf: 'center' },
 }));

@@ -19,7 +19,7 @@ export const findHelp: typeof spanish = {
     submit: 'Find this address',
     locate: 'Locate me',
     change: 'Change',
-    approximate: 'Approximate point',
+    approximate: 'Approximate',
     alternatives: 'Or did you mean…?',
     near: { device: 'Near your location', address: 'Near {{label}}' },
     from: { device: 'From your location', address: 'From {{label}}' },
@@ -81,7 +81,7 @@ export const findHelp: typeof spanish = {
     'linea-123': 'If you are in danger or need an ambulance',
     'linea-122': 'Report a crime by phone',
     'linea-purpura': 'Free advice by phone',
-    'una-llamada-de-vida': 'Ask by phone for protection from a partner, ex-partner or relative',
+    'una-llamada-de-vida': 'Ask for protection from a partner, ex-partner or relative',
   },
   healthAdvice: 'Any emergency room (urgencias) must treat you, even if it is not on this list.',
 };

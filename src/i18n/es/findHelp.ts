@@ -17,7 +17,7 @@ export const findHelp = {
     submit: 'Buscar esta dirección',
     locate: 'Ubicarme',
     change: 'Cambiar',
-    approximate: 'Punto aproximado',
+    approximate: 'Aproximado',
     alternatives: '¿O quisiste decir…?',
     near: { device: 'Cerca de tu ubicación', address: 'Cerca de {{label}}' },
     from: { device: 'Desde tu ubicación', address: 'Desde {{label}}' },
@@ -82,7 +82,7 @@ export const findHelp = {
     'linea-123': 'Si estás en peligro o necesitas una ambulancia',
     'linea-122': 'Denuncia por teléfono',
     'linea-purpura': 'Orientación gratis por teléfono',
-    'una-llamada-de-vida': 'Pide protección por teléfono si es tu pareja, expareja o un familiar',
+    'una-llamada-de-vida': 'Pide protección si es tu pareja, expareja o un familiar',
   },
   healthAdvice:
     'En cualquier servicio de urgencias te deben atender, aunque no esté en esta lista.',
