@@ -3,6 +3,7 @@ import {
   SAMPLE_CONTACTS,
   SAMPLE_FULL_CONTACT_LIST,
 } from '../../dev/samples/contacts';
+import { TEST_PIN } from '../../dev/samples/testPins';
 import type { Scenario } from '../../dev/scenario';
 import { defineState } from '../support/defineState';
 import type { PreviewApp } from '../support/PreviewApp';
@@ -91,4 +92,22 @@ defineState('alert-history-empty', (app) => openHistory(app, {}));
 defineState('alert-history-clear-confirmation', async (app) => {
   await openHistory(app, { alertEvents: SAMPLE_ALERT_EVENTS });
   await app.pressControl(app.t('alert:history.clear'));
+});
+
+async function openLockScreenAlert(app: PreviewApp, discreetMode: boolean) {
+  await launchWithContacts(app, {
+    pin: TEST_PIN,
+    settings: { alertOnLockScreen: true, discreetMode },
+  });
+  await app.pressControl(app.t(discreetMode ? 'lock:discreetAlert' : 'lock:alert'));
+}
+
+defineState('alert-lock-screen', (app) => openLockScreenAlert(app, false));
+
+defineState('alert-lock-screen-discreet', (app) => openLockScreenAlert(app, true));
+
+defineState('alert-lock-screen-discreet-outcome', async (app) => {
+  await openLockScreenAlert(app, true);
+  await app.pressControl(app.t('alert:discreetSend'));
+  await app.getText(app.t('alert:status.composed')).waitFor();
 });

@@ -66,13 +66,11 @@ export function AlertTemplateScreen({ navigation }: ScreenProps<'AlertTemplate'>
         <AppText variant="caption" color={fieldState.invalid ? 'danger' : 'textMuted'}>
           {t('template.counter', { length: [...template].length, limit })}
         </AppText>
-        {template !== defaultTemplate && (
-          <Chip
-            icon="refresh"
-            label={t('template.reset')}
-            onPress={() => setTemplate(defaultTemplate)}
-          />
-        )}
+        <Chip
+          icon="refresh"
+          label={t('template.reset')}
+          onPress={() => setTemplate(defaultTemplate)}
+        />
       </View>
       <TemplatePreview template={template} />
       <FormExitGuard hasChanges={formState.isDirty} isComplete={isComplete} />
@@ -84,7 +82,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

@@ -29,6 +29,7 @@ export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactFor
 
   const otherContacts = contacts.filter(({ id }) => id !== editedContact?.id);
   const form = useForm({
+    mode: 'onTouched',
     defaultValues: getContactFormValues(editedContact),
     resolver: zodResolver(createContactFormSchema(otherContacts, t)),
   });
@@ -49,7 +50,7 @@ export function ContactFormScreen({ navigation, route }: ScreenProps<'ContactFor
 
   function fillPickedContact(name: string, phone: string): void {
     form.setValue('name', name, PICKED_VALUE_OPTIONS);
-    form.setValue('phone', phone, PICKED_VALUE_OPTIONS);
+    form.setValue('phone', phone, phone === '' ? undefined : PICKED_VALUE_OPTIONS);
   }
 
   return (

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_CONTACTS } from '../../dev/samples/contacts';
 import { contactSchema } from '../../src/domain/contact';

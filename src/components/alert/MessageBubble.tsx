@@ -29,7 +29,7 @@ export function MessageBubble({ message, tag }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  container: { gap: spacing.sm, marginLeft: spacing.xxl },
+  container: { gap: spacing.sm, marginLeft: spacing.sm },
   bubble: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -8,6 +8,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Footnote } from '../Footnote';
 import { IconBadge } from '../IconBadge';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
@@ -25,9 +26,8 @@ export function OutcomeCard({ status, description, isBusy, onSendAgain }: Props)
           {title}
         </AppText>
       </View>
-      <AppText>
-        {description} {t('creditNote')}
-      </AppText>
+      <AppText>{description}</AppText>
+      <Footnote icon="cellular-outline">{t('creditNote')}</Footnote>
       <Button
         variant="tonal"
         icon="paper-plane"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Contact } from '../../domain/contact';
@@ -16,7 +17,8 @@ type Props = { contacts: Contact[]; isOnLockScreen: boolean };
 /** One row per contact, or one summary row when the rows would push the message off the screen. */
 export function RecipientList({ contacts, isOnLockScreen }: Props): ReactNode {
   const { t } = useTranslation('alert');
-  const availableHeight = useSafeAreaFrame().height - RESERVED_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const availableHeight = useSafeAreaFrame().height / fontScale - RESERVED_HEIGHT;
 
   if (isOnLockScreen || contacts.length * CONTACT_ROW_HEIGHT > availableHeight) {
     return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../Footnote';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
@@ -27,6 +28,7 @@ export function AgreementsSection(): ReactNode {
           />
         ))}
       </ListGroup>
+      <Footnote icon="people-outline">{t('groupNote')}</Footnote>
     </Section>
   );
 }

@@ -62,7 +62,11 @@ export function DeviceContactPicker({ onPick }: Props): ReactNode {
         />
       )}
       {phoneChoice !== null && (
-        <Sheet title={t('picker.choosePhone')} onDismiss={closeSheet}>
+        <Sheet
+          title={t('picker.choosePhone')}
+          onDismiss={closeSheet}
+          footer={<Button variant="text" label={t('common:actions.cancel')} onPress={closeSheet} />}
+        >
           <ListGroup>
             {phoneChoice.phones.map((phone) => (
               <ListRow
@@ -75,7 +79,6 @@ export function DeviceContactPicker({ onPick }: Props): ReactNode {
               </ListRow>
             ))}
           </ListGroup>
-          <Button variant="text" label={t('common:actions.cancel')} onPress={closeSheet} />
         </Sheet>
       )}
     </>

@@ -18,16 +18,14 @@ export const alert: typeof spanish = {
   anonymousContact: 'Contact {{position}}',
   concealedRecipients: 'Your messaging app will show the names',
   messageTitle: 'Your message',
-  concealedMessage: 'The text you saved, with the time.',
+  concealedMessage: '(The text is hidden until the SMS opens)',
   composerNote: 'Your messaging app opens with everything ready. You tap send there.',
   traceNote: 'The SMS stays in your messaging app. You can delete it if someone checks your phone.',
   creditNote: 'An SMS needs signal, and credit or a plan.',
   empty: {
     title: 'No one to alert yet',
-    message: 'Add someone you trust, and two taps will get your location ready to send to them.',
+    message: 'Add someone you trust, and an SMS with your location will be ready to go.',
     action: 'Add contacts',
-    lockedTitle: 'No contacts available',
-    lockedMessage: 'You can check them after entering your PIN.',
   },
   location: {
     locating: 'Finding your location…',

@@ -14,11 +14,13 @@ export const contacts: typeof spanish = {
   },
   alertSectionTitle: 'Your alert',
   agreements: {
-    title: 'To agree with each person',
+    title: 'What to agree with each contact',
+    groupNote:
+      'An SMS to several people may become a group chat, and their replies may show on your screen.',
     response: {
       title: 'What to do with your alert',
       description:
-        'Call 123 and give your location. Not confront that person or call you back, unless you agree on it.',
+        'To call 123 and give your location. Not to confront that person or call you back, unless you agree on it.',
     },
     codeWord: {
       title: 'A code word',
@@ -45,7 +47,7 @@ export const contacts: typeof spanish = {
     phone: 'Phone',
     phoneHint: 'For another country, start with + and the country code.',
     relationship: 'Relationship (optional)',
-    relationshipPlaceholder: 'Sister, friend, neighbour…',
+    relationshipPlaceholder: 'Sister, friend…',
     privacyNote: 'Saved on this phone only. We do not tell them they are in your network.',
     saved: 'Contact saved',
   },

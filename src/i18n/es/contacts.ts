@@ -12,7 +12,9 @@ export const contacts = {
   },
   alertSectionTitle: 'Tu alerta',
   agreements: {
-    title: 'Para acordar con cada persona',
+    title: 'Para acordar con cada contacto',
+    groupNote:
+      'Un SMS a varias personas puede volverse un chat de grupo, y sus respuestas pueden verse en tu pantalla.',
     response: {
       title: 'Qué hacer con tu alerta',
       description:
@@ -43,7 +45,7 @@ export const contacts = {
     phone: 'Celular o teléfono',
     phoneHint: 'Si es de otro país, empieza con + y el indicativo.',
     relationship: 'Relación (opcional)',
-    relationshipPlaceholder: 'Hermana, amiga, vecina…',
+    relationshipPlaceholder: 'Hermana, amiga…',
     privacyNote: 'Se guarda solo en este teléfono. No le avisamos que está en tu red.',
     saved: 'Contacto guardado',
   },
