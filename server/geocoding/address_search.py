@@ -1,14 +1,15 @@
 """Ranks the locations that a parsed address may mean, by their total penalty."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from shapely import Point
 
 from geocoding.address_parser import ParsedAddress
-from geocoding.area_hints import find_hinted_positions
+from geocoding.area_hints import find_hinted_positions, find_nearest_area
 from geocoding.corners import fetch_exact_corners
 from geocoding.interpretations import (
+    MAX_AVENUE_DISTANCE_M,
     OMITTED_SOUTH_PENALTY_M,
     Interpretation,
     generate_interpretations,
@@ -22,8 +23,9 @@ from geocoding.locator import (
 from geocoding.projection import Position
 from geocoding.results import GeocodeMatch, Precision
 
-MAX_AVENUE_DISTANCE_M = 300
+MAX_ESTIMATE_COUNT = 8
 HINT_RADIUS_M = 1500
+TIE_MARGIN_M = 20
 # Admits a mapped intersection in the south as an alternative to its twin in the north.
 ALTERNATIVE_MARGIN_M = OMITTED_SOUTH_PENALTY_M + 15
 # Large enough that an area's name resolves an omitted Sur, and leaves no alternative.
@@ -42,10 +44,33 @@ def search_address(parses: list[ParsedAddress]) -> list[GeocodeMatch]:
     interpretations = [item for parsed in parses for item in generate_interpretations(parsed)]
     candidates = _find_candidates(interpretations, hinted_positions)
     candidates.sort(key=lambda candidate: candidate.penalty_m)
-    return [
+    if not candidates:
+        return []
+    best = candidates[0]
+    alternatives = [
         candidate.match
         for candidate in candidates
-        if candidate.penalty_m <= candidates[0].penalty_m + ALTERNATIVE_MARGIN_M
+        if candidate.match.label != best.match.label
+        and candidate.penalty_m <= best.penalty_m + ALTERNATIVE_MARGIN_M
+    ]
+    return _distinguish_ties(best, candidates) + alternatives
+
+
+def _distinguish_ties(best: _Candidate, candidates: list[_Candidate]) -> list[GeocodeMatch]:
+    """If the same streets cross in distant areas, returns each crossing with its area's name."""
+    ties = [
+        candidate.match
+        for candidate in candidates
+        if candidate.match.label == best.match.label
+        and candidate.penalty_m <= best.penalty_m + TIE_MARGIN_M
+    ]
+    if all(match.is_near(best.match) for match in ties):
+        return [best.match]
+    return [
+        replace(match, label=f"{match.label}, cerca de {area.name}")
+        if (area := find_nearest_area(match.lat, match.lon))
+        else match
+        for match in ties
     ]
 
 
@@ -66,7 +91,8 @@ def _find_candidates(
         if not mapped_candidates:
             unmapped_interpretations.append(interpretation)
 
-    for interpretation in sorted(unmapped_interpretations, key=lambda item: item.penalty_m):
+    unmapped_interpretations.sort(key=lambda interpretation: interpretation.penalty_m)
+    for interpretation in unmapped_interpretations[:MAX_ESTIMATE_COUNT]:
         # An estimate is slow, and worth reporting only if it can be the best match.
         min_penalty_m = interpretation.penalty_m + INTERPOLATION_PENALTY_M
         if any(candidate.penalty_m <= min_penalty_m for candidate in candidates):

@@ -1,6 +1,8 @@
-"""Reads the barrio or localidad typed before or after a grid address."""
+"""Relates grid addresses to the barrios and localidades around them."""
 
 import re
+
+from django.db.models import F
 
 from geocoding.address_parser import ParsedAddress
 from geocoding.models import Area, AreaKind
@@ -36,3 +38,7 @@ def find_hinted_positions(parsed: ParsedAddress) -> list[Position]:
     if localities:
         coordinates += Area.objects.filter(locality__in=localities).values_list("lat", "lon")
     return [project_coordinate(lat, lon) for lat, lon in coordinates]
+
+
+def find_nearest_area(lat: float, lon: float) -> Area | None:
+    return Area.objects.order_by((F("lat") - lat) ** 2 + (F("lon") - lon) ** 2).first()

@@ -10,8 +10,6 @@ from geocoding.status import get_geocoder_status
 from geocoding.text import split_words
 
 MAX_MATCH_COUNT = 8
-# Closer matches lead to the same institutions, so choosing between them would not help.
-MIN_MATCH_SEPARATION_M = 1000
 
 # Other towns reuse Bogotá's street numbers. "Avenida Cali" and "con Cali" name an avenue.
 _ENDS_WITH_OTHER_TOWN = re.compile(
@@ -41,11 +39,6 @@ def geocode_address(text: str) -> list[GeocodeMatch]:
 def _select_distinct(matches: list[GeocodeMatch]) -> list[GeocodeMatch]:
     distinct: list[GeocodeMatch] = []
     for match in matches:
-        if not any(_are_equivalent(match, other) for other in distinct):
+        if not any(match.label == other.label or match.is_near(other) for other in distinct):
             distinct.append(match)
     return distinct
-
-
-def _are_equivalent(match: GeocodeMatch, other: GeocodeMatch) -> bool:
-    distance_m = match.measure_distance_m(other.lat, other.lon)
-    return match.label == other.label or distance_m < MIN_MATCH_SEPARATION_M

@@ -26,8 +26,9 @@ OMITTED_SOUTH_PENALTY_M = 300
 OMITTED_EAST_PENALTY_M = 350
 UNUSUAL_AXIS_PENALTY_M = 40
 MAP_GAP_PENALTY_M = 60
-MAP_GAP_MARGIN_M = 2000
 FORMER_NUMBERING_PENALTY_M = 30
+MAX_AVENUE_DISTANCE_M = 300
+MAP_GAP_MARGIN_M = 2000
 # Without a street type these numbers usually name a carrera, and all others a calle.
 WELL_KNOWN_CARRERAS = frozenset({7, 9, 10, 11, 15, 19, 27, 30, 50, 68})
 
@@ -55,7 +56,7 @@ def generate_interpretations(parsed: ParsedAddress) -> Iterator[Interpretation]:
     main_options = _generate_options(parsed.main, parsed)
     cross_options = _generate_options(parsed.cross, parsed)
     for main, cross in product(main_options, cross_options):
-        if main.street.axis is cross.street.axis:
+        if not _can_cross(main, cross):
             continue
         address = GridAddress(
             main.street, cross.street, parsed.plate, main.avenue_name, cross.avenue_name
@@ -74,6 +75,14 @@ def generate_interpretations(parsed: ParsedAddress) -> Iterator[Interpretation]:
             )
 
 
+def _can_cross(main: _StreetOption, cross: _StreetOption) -> bool:
+    if main.street.axis is cross.street.axis:
+        return False
+    if main.extent and cross.extent:
+        return main.extent.distance(cross.extent) <= MAX_AVENUE_DISTANCE_M
+    return True
+
+
 def _generate_options(mention: StreetMention, parsed: ParsedAddress) -> Iterator[_StreetOption]:
     if isinstance(mention, NamedAvenue):
         return _generate_avenue_options(mention, parsed)
@@ -83,7 +92,7 @@ def _generate_options(mention: StreetMention, parsed: ParsedAddress) -> Iterator
 def _generate_avenue_options(avenue: NamedAvenue, parsed: ParsedAddress) -> Iterator[_StreetOption]:
     sections = find_avenue_sections(avenue.name)
     options = [
-        _StreetOption(street, 0, sections[0].name, shapely.from_wkb(bytes(section.extent)))
+        _StreetOption(street, 0, section.name, shapely.from_wkb(bytes(section.extent)))
         for section in sections
         if (street := parse_street_name(section.street_name))
     ]
@@ -91,7 +100,8 @@ def _generate_avenue_options(avenue: NamedAvenue, parsed: ParsedAddress) -> Iter
         return
     longest = options[0]
     # The longest section's number bridges gaps in the map, such as central Avenida Caracas.
-    hull = shapely.GeometryCollection([option.extent for option in options]).convex_hull
+    extents = [option.extent for option in options if option.avenue_name == longest.avenue_name]
+    hull = shapely.GeometryCollection(extents).convex_hull
     options.append(
         replace(longest, penalty_m=MAP_GAP_PENALTY_M, extent=hull.buffer(MAP_GAP_MARGIN_M))
     )

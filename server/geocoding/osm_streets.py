@@ -19,6 +19,8 @@ from geocoding.streets import Street
 _NAME_TAGS = ("name", "alt_name", "official_name", "short_name", "loc_name")
 _ARTERIAL_HIGHWAYS = ("trunk", "primary", "secondary")
 _AVENUE_NAME = re.compile(r"(Avenida|Autopista) (?!Calle|Carrera)\D+")
+# Many ways share each name.
+_parse_street_name = cache(parse_street_name)
 
 
 @dataclass(frozen=True)
@@ -52,7 +54,7 @@ def _read_urban_perimeter(osm_path: Path) -> BaseGeometry:
         .with_filter(level_filter)
     )
     for area in areas:
-        if isinstance(area, osmium.osm.Area) and "Bogotá" in area.tags.get("name", ""):
+        if isinstance(area, osmium.osm.Area) and area.tags.get("name") == "Bogotá":
             perimeter = shapely.from_wkb(WKBFactory().create_multipolygon(area))
             shapely.prepare(perimeter)
             return perimeter
@@ -60,7 +62,8 @@ def _read_urban_perimeter(osm_path: Path) -> BaseGeometry:
 
 
 def _read_way(way: osmium.osm.Way, perimeter: BaseGeometry) -> StreetWay | None:
-    names = [name.strip() for tag in _NAME_TAGS for name in way.tags.get(tag, "").split(";")]
+    values = [way.tags[tag] for tag in _NAME_TAGS if tag in way.tags]
+    names = [name.strip() for value in values for name in value.split(";")]
     streets = [street for name in names if (street := _parse_street_name(name))]
     avenue_names = [name for name in names if _AVENUE_NAME.fullmatch(name)]
     coordinates = [(node.lon, node.lat) for node in way.nodes if node.location.valid()]
@@ -72,7 +75,3 @@ def _read_way(way: osmium.osm.Way, perimeter: BaseGeometry) -> StreetWay | None:
         streets = [replace(street, is_avenue=True) for street in streets]
     line = LineString([project_coordinate(lat, lon) for lon, lat in coordinates])
     return StreetWay(line, list(dict.fromkeys(streets)), avenue_names)
-
-
-# The city has about ten ways for each distinct name.
-_parse_street_name = cache(parse_street_name)

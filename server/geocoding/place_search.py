@@ -8,6 +8,8 @@ from geocoding.name_search import PARTIAL_MATCH_WEIGHT, NameMatch, are_keys_simi
 from geocoding.results import GeocodeMatch, Precision
 from geocoding.text import build_search_key, remove_leading_filler, split_words
 
+MAX_NAME_WORD_COUNT = 10
+
 _GENERIC_WORDS = re.compile(
     r"\b(bogota( d ?c)?( colombia)?|barrio(?! unidos)|br|localidad|urbanizacion|urb|upz|vereda"
     r"|sector|etapa)\b"
@@ -43,6 +45,8 @@ def search_places(text: str) -> list[GeocodeMatch]:
 def find_areas(text: str) -> list[NameMatch[Area]]:
     """Returns the areas that `text` names. It may add a localidad or a subdivision."""
     key = build_search_key(_extract_name(text))
+    if len(key.split()) > MAX_NAME_WORD_COUNT:
+        return []
     matches = search_by_name(Area.objects.all(), key)
     if any(match.score == 1 for match in matches):
         return matches

@@ -87,3 +87,28 @@ def test_finds_a_station_without_its_sponsor_name(run_import):
     run_import(create_crossing(5), create_tables_with_station("Virrey - Patrocinador"))
 
     assert geocode_address("virrey")[0].label == "Estación Virrey - Patrocinador, TransMilenio"
+
+
+def test_names_the_area_of_each_distant_crossing_of_the_same_streets(run_import, areas):
+    distant_crossing = [
+        create_street("Calle 25", [(-19, 23), (-19, 25)]),
+        create_street("Carrera 25", [(-20, 24), (-18, 24)]),
+    ]
+    run_import([*create_crossing(25), *distant_crossing])
+
+    assert {match.label for match in geocode_address("calle 25 con 25")} == {
+        "Calle 25 con Carrera 25, cerca de La Cabrera",
+        "Calle 25 con Carrera 25, cerca de Patio Bonito",
+    }
+
+
+def test_labels_a_shared_short_name_with_the_avenue_that_was_found(run_import):
+    run_import(
+        [
+            create_street("Carrera 45", [(10, 45), (30, 45)], alt_name="Autopista Norte"),
+            create_street("Calle 57 Sur", [(-57, 29), (-57, 31)], alt_name="Autopista Sur"),
+            create_street("Carrera 30", [(-58, 30), (-56, 30)]),
+        ]
+    )
+
+    assert geocode_address("autopista con 30")[0].label == "Autopista Sur con Carrera 30"
