@@ -32,8 +32,12 @@ const PARTNER_WORD_BOOST = 0.15;
 type TopicDocument = Record<'id' | keyof typeof FIELD_BOOSTS, string>;
 type TopicIndex = MiniSearch<TopicDocument>;
 
-/** Returns topic ids, best match first. */
-export type SearchTopics = (query: string) => string[];
+export type TopicSearch = {
+  /** Indexes one topic ahead of the first search. Returns whether any topic remains. */
+  indexNextTopic(): boolean;
+  /** Indexes any remaining topics, then returns topic ids, best match first. */
+  searchTopics(query: string): string[];
+};
 
 function joinStems(text: string): string {
   const uniqueWords = [...new Set(splitWords(text))];
@@ -57,14 +61,12 @@ function buildDocument(topic: RightsTopic, language: Language): TopicDocument {
   };
 }
 
-function buildIndex(topics: RightsTopic[], language: Language): TopicIndex {
-  const index: TopicIndex = new MiniSearch({
+function createIndex(): TopicIndex {
+  return new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: (terms) => terms.split(TERM_SEPARATOR),
     searchOptions: { boost: FIELD_BOOSTS },
   });
-  index.addAll(topics.map((topic) => buildDocument(topic, language)));
-  return index;
 }
 
 function getMaxEditDistance(word: string): number {
@@ -117,11 +119,24 @@ export function isSearchableQuery(query: string): boolean {
   return words.some(isContentWord) || getPhraseTerms(words).length > 0;
 }
 
-/** Takes the directory's untranslated `topics`. The index is built at the first search. */
-export function createTopicSearch(topics: RightsTopic[], language: Language): SearchTopics {
-  let index: TopicIndex | undefined;
-  return (query) => {
-    index ??= buildIndex(topics, language);
-    return searchIndex(index, query);
+/** Takes the directory's untranslated `topics`. */
+export function createTopicSearch(topics: RightsTopic[], language: Language): TopicSearch {
+  const index = createIndex();
+  const pendingTopics = [...topics];
+
+  function indexTopics(topicCount: number): void {
+    const batch = pendingTopics.splice(0, topicCount);
+    index.addAll(batch.map((topic) => buildDocument(topic, language)));
+  }
+
+  return {
+    indexNextTopic() {
+      indexTopics(1);
+      return pendingTopics.length > 0;
+    },
+    searchTopics(query) {
+      indexTopics(pendingTopics.length);
+      return searchIndex(index, query);
+    },
   };
 }

@@ -7,8 +7,8 @@ import { createTopicSearch, isSearchableQuery } from '../../src/domain/topicSear
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 const { topics } = directorySchema.parse(bundledDirectory);
-const searchInSpanish = createTopicSearch(topics, 'es');
-const searchInEnglish = createTopicSearch(topics, 'en');
+const searchInSpanish = createTopicSearch(topics, 'es').searchTopics;
+const searchInEnglish = createTopicSearch(topics, 'en').searchTopics;
 
 test.each([
   ['me pega', 'protection-measures'],
@@ -83,12 +83,19 @@ test('ranks each topic first for its own title', () => {
   expect(firstIds).toEqual(topics.map(({ id }) => id));
 });
 
+test('a search during indexing covers every topic', () => {
+  const { indexNextTopic, searchTopics } = createTopicSearch(topics, 'es');
+  indexNextTopic();
+
+  expect(searchTopics('mi amiga')[0]).toBe('helping-someone');
+});
+
 test('finds nothing for an unrelated word', () => {
   expect(searchInSpanish('zanahoria')).toEqual([]);
 });
 
 test('finds a topic without keywords by its body', () => {
-  const searchTopics = createTopicSearch(directorySchema.parse(MINIMAL_DIRECTORY).topics, 'en');
+  const { searchTopics } = createTopicSearch(directorySchema.parse(MINIMAL_DIRECTORY).topics, 'en');
 
   expect(searchTopics('audiencias')).toEqual(['sample-topic']);
 });

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { RightsTopic } from '../../domain/directory';
 import { localizeRecord } from '../../domain/localizeRecord';
-import { createTopicSearch, type SearchTopics } from '../../domain/topicSearch';
+import { createTopicSearch, type TopicSearch } from '../../domain/topicSearch';
 import { useDirectory } from '../../hooks/useDirectory';
 import { useLanguage } from '../../hooks/useLanguage';
+
+const INDEXING_INTERVAL_MS = 60;
 
 /** Returns the topics in display order and in the current language, or null while they load. */
 export function useTopics(): RightsTopic[] | null {
@@ -18,8 +20,21 @@ export function useTopics(): RightsTopic[] | null {
   }, [directory, language]);
 }
 
-export function useTopicSearch(): SearchTopics {
+/** Indexes one topic at a time, so that neither the screen nor a keystroke waits for the index. */
+export function useTopicSearch(): TopicSearch['searchTopics'] {
   const directory = useDirectory();
   const language = useLanguage();
-  return useMemo(() => createTopicSearch(directory?.topics ?? [], language), [directory, language]);
+  const { indexNextTopic, searchTopics } = useMemo(
+    () => createTopicSearch(directory?.topics ?? [], language),
+    [directory, language],
+  );
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!indexNextTopic()) clearInterval(timer);
+    }, INDEXING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [indexNextTopic]);
+
+  return searchTopics;
 }
