@@ -6,6 +6,7 @@ import {
   SAMPLE_ASSESSMENTS,
 } from '../../dev/samples/assessments';
 import { MAX_SAVED_ASSESSMENTS } from '../../src/domain/assessment';
+import { getQuestions } from '../../src/domain/questions';
 import { openAssessmentList, openResult } from '../support/assessmentSteps';
 import { pressControl } from '../support/renderApp';
 
@@ -40,6 +41,14 @@ describe('result', () => {
     await pressControl('Show all 7 signs');
 
     expect(screen.getByText('Economic control')).toBeOnTheScreen();
+  });
+
+  test('a collapsed list hides no urgent sign', async () => {
+    const overrides = Object.fromEntries(getQuestions('private').map(({ id }) => [id, 'yes']));
+
+    await openResult('private', overrides);
+
+    expect(screen.getAllByText('Serious')).toHaveLength(8);
   });
 });
 
