@@ -36,7 +36,7 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   {
-    files: ['{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

@@ -6,4 +6,5 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
   path.resolve(__dirname, '..', name),
 );
+config.resolver.blockList = require('../metro.config').resolver.blockList;
 module.exports = config;

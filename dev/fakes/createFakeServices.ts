@@ -32,6 +32,9 @@ export function createFakeServices(device: FakeDevice): FakeServices {
     deviceLanguageCode,
     SafeAreaProvider: FakeSafeAreaProvider,
     hideSplashScreen: () => undefined,
-    readBundledDirectory: () => bundledDirectory ?? require('../../assets/directory.json'),
+    readBundledDirectory() {
+      device.setState({ bundledDirectoryReadAtMs: performance.now() });
+      return bundledDirectory ?? require('../../assets/directory.json');
+    },
   };
 }

@@ -11,6 +11,7 @@ type SystemState = {
   systemSettingsOpenCount: number;
   hapticImpactCount: number;
   isScreenProtected: boolean;
+  bundledDirectoryReadAtMs: number | null;
 };
 
 export const INITIAL_SYSTEM_STATE: SystemState = {
@@ -23,6 +24,7 @@ export const INITIAL_SYSTEM_STATE: SystemState = {
   systemSettingsOpenCount: 0,
   hapticImpactCount: 0,
   isScreenProtected: false,
+  bundledDirectoryReadAtMs: null,
 };
 
 export type FakeBackButton = BackButtonService & {
