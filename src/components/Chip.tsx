@@ -1,4 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView } from 'react-native';
 
 import { makeStyles, sizes, spacing } from '../theme';
@@ -16,6 +23,8 @@ type Props = {
   accessibilityLabel?: string;
 };
 
+const ScrollerContext = createContext<RefObject<ScrollView | null> | null>(null);
+
 export function Chip({
   label,
   onPress,
@@ -27,12 +36,22 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   const leadingIcon = isSelected && !trailingIcon ? 'checkmark' : icon;
+  const scrollerRef = use(ScrollerContext);
+  const offsetXRef = useRef(0);
+
+  function handlePress(): void {
+    // A chip at the edge scrolls into view, with part of the previous chip still showing.
+    scrollerRef?.current?.scrollTo({ x: Math.max(0, offsetXRef.current - sizes.touchTarget) });
+    onPress();
+  }
+
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={handlePress}
+      onLayout={(event) => (offsetXRef.current = event.nativeEvent.layout.x)}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={sizes.iconSmall} color={color} />}
@@ -47,15 +66,17 @@ export function Chip({
 /** One line of chips that scrolls to the screen's edges. */
 export function ChipScroller({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const scrollerRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      <ScrollerContext value={scrollerRef}>{children}</ScrollerContext>
     </ScrollView>
   );
 }

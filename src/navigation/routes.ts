@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Assessment, AssessmentSetting } from '../domain/assessment';
 import type { HelpLink } from '../domain/helpLink';
+import type { SituationId } from '../domain/situation';
 
 export type TabParamList = {
   Home: undefined;
@@ -18,7 +19,7 @@ export type StackParamList = {
   Questionnaire: { setting: AssessmentSetting; resumesDraft?: boolean };
   AssessmentResult: { assessment: Assessment };
   SafetyPlan: { assessment: Assessment } | undefined;
-  RightsSituation: { situationId: string };
+  RightsSituation: { situationId: SituationId };
   RightsTopic: { topicId: string };
   Helplines: undefined;
   /** Find Help on the stack, so that Back returns to the result or topic that opened it. */

@@ -46,5 +46,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.background,
     backgroundColor: colors.text,
   },
-  onGradient: { borderColor: colors.onBrand, backgroundColor: colors.onBrand },
+  onGradient: { borderColor: colors.outlineStrong, backgroundColor: colors.onBrand },
 }));

@@ -31,6 +31,8 @@ export function Sheet({ title, footer, onDismiss, children }: Props): ReactNode 
     <Modal onDismiss={onDismiss}>
       <Backdrop onPress={onDismiss} />
       <BottomSheet
+        // An open sheet keeps its old position when the window is resized, as in split screen.
+        key={maxHeight}
         // By default the sheet and its background are single elements labelled in English.
         accessible={false}
         accessibilityRole={null}
