@@ -2,9 +2,18 @@ import type { CSSProperties, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { DeviceState, FakeDevice } from '../fakes/fakeDevice';
+import { SAMPLE_ASSESSMENTS } from '../samples/assessments';
+import { SAMPLE_ALERT_EVENTS, SAMPLE_CONTACTS } from '../samples/contacts';
 import { TEST_PIN } from '../samples/testPins';
 
 type Control = { [Key in keyof DeviceState]: [string, Key, DeviceState[Key][]] }[keyof DeviceState];
+
+const SAMPLE_SCENARIO = {
+  pin: TEST_PIN,
+  contacts: SAMPLE_CONTACTS,
+  alertEvents: SAMPLE_ALERT_EVENTS,
+  assessments: SAMPLE_ASSESSMENTS,
+};
 
 const CONTROLS: Control[] = [
   ['App state', 'lifecycleState', ['active', 'inactive', 'background']],
@@ -41,7 +50,7 @@ export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
       ))}
       <button onClick={() => window.restartApp()}>Restart the app</button>
       <button onClick={() => window.launchScenario({ isFreshInstall: true })}>Fresh install</button>
-      <button onClick={() => window.launchScenario({ pin: TEST_PIN })}>
+      <button onClick={() => window.launchScenario(SAMPLE_SCENARIO)}>
         Load sample data (PIN {TEST_PIN})
       </button>
       <strong>Dialler and links</strong>

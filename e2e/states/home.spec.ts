@@ -1,8 +1,14 @@
+import { SAMPLE_CONTACTS } from '../../dev/samples/contacts';
 import { defineState } from '../support/defineState';
 
 defineState('home-without-contacts', async (app) => {
   await app.launchApp();
   await app.getText(app.t('home:standard.alertEmpty')).waitFor();
+});
+
+defineState('home-with-contacts', async (app) => {
+  await app.launchApp({ contacts: SAMPLE_CONTACTS });
+  await app.getText(app.t('home:contactCount', { count: 3 })).waitFor();
 });
 
 defineState('home-discreet', async (app) => {

@@ -32,7 +32,10 @@ export function defineState(name: string, reachState: (app: PreviewApp) => Promi
       await applyDisplay(page, display);
       await page.waitForTimeout(LAYOUT_DURATION_MS);
       await app.restoreScrollTarget();
-      await page.screenshot({ path: `screenshots/${display.name}/${name}.png` });
+      await page.screenshot({
+        path: `screenshots/${display.name}/${name}.png`,
+        animations: 'disabled',
+      });
     }
   });
 }
