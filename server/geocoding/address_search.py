@@ -7,6 +7,7 @@ from shapely import Point
 
 from geocoding.address_parser import ParsedAddress
 from geocoding.area_hints import find_hinted_positions, find_nearest_area
+from geocoding.avenue_crossings import find_avenue_crossing
 from geocoding.corners import fetch_exact_corners
 from geocoding.interpretations import (
     MAX_AVENUE_DISTANCE_M,
@@ -23,7 +24,7 @@ from geocoding.locator import (
 from geocoding.projection import Position
 from geocoding.results import GeocodeMatch, Precision
 
-MAX_ESTIMATE_COUNT = 8
+MAX_ESTIMATE_COUNT = 14
 HINT_RADIUS_M = 1500
 TIE_MARGIN_M = 20
 # Admits a mapped intersection in the south as an alternative to its twin in the north.
@@ -40,6 +41,8 @@ class _Candidate:
 
 def search_address(parses: list[ParsedAddress]) -> list[GeocodeMatch]:
     """Returns the plausible matches for one text's non-empty `parses`, the likeliest first."""
+    if crossing := find_avenue_crossing(parses[0]):
+        return [crossing]
     hinted_positions = find_hinted_positions(parses[0])
     interpretations = [item for parsed in parses for item in generate_interpretations(parsed)]
     candidates = _find_candidates(interpretations, hinted_positions)

@@ -12,8 +12,8 @@ from geocoding.projection import Position, project_coordinate
 
 # Splits "apto 301 barrio kennedy" into the phrases that may be an area's name.
 _PHRASE_SEPARATOR = re.compile(
-    r"\d+|#|\b(?:barrio|apto|apt|apartamento|casa(?= \d)|piso|interior|int|torre|bloque|local"
-    r"|oficina|consul\w*)\b"
+    r"\d+|#|\b(?:barrio|apto|apt|apartamento|casa(?= \d)|pisos?|interior|int|torre|bloque|local"
+    r"|oficina|cons|consul\w*)\b"
 )
 MIN_PHRASE_LENGTH = 4
 MAX_PHRASE_COUNT = 3

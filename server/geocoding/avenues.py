@@ -3,7 +3,7 @@
 from collections import Counter, defaultdict
 from dataclasses import replace
 
-from shapely import LineString, MultiLineString
+from shapely import LineString, MultiLineString, line_merge
 
 from geocoding.models import AvenueSection
 from geocoding.name_search import are_keys_similar, search_by_name
@@ -11,6 +11,7 @@ from geocoding.osm_streets import StreetWay
 from geocoding.streets import Street
 from geocoding.text import build_search_key
 
+SIMPLIFY_TOLERANCE_M = 5
 _AVENUE_KEY = build_search_key("Avenida")
 # Excludes the first words that many names share: "San", "Santa", "Ciudad".
 MIN_PREFIX_LENGTH = 7
@@ -30,7 +31,7 @@ def build_avenue_sections(ways: list[StreetWay]) -> list[AvenueSection]:
             search_key=key,
             street_name=str(street),
             length_m=geometry.length,
-            extent=geometry.convex_hull.wkb,
+            extent=line_merge(geometry).simplify(SIMPLIFY_TOLERANCE_M).wkb,
         )
         for key, avenue_ways in ways_by_key.items()
         for street, geometry in _group_by_street(avenue_ways).items()

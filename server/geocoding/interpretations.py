@@ -35,7 +35,7 @@ WELL_KNOWN_CARRERAS = frozenset({7, 9, 10, 11, 15, 19, 27, 30, 50, 68})
 
 @dataclass(frozen=True)
 class Interpretation:
-    """`address` is valid only near each of `extents`, the named avenues' sections."""
+    """`address` is valid only near each of `extents`, the hulls of its avenues' sections."""
 
     address: GridAddress
     label: str
@@ -79,7 +79,8 @@ def _can_cross(main: _StreetOption, cross: _StreetOption) -> bool:
     if main.street.axis is cross.street.axis:
         return False
     if main.extent and cross.extent:
-        return main.extent.distance(cross.extent) <= MAX_AVENUE_DISTANCE_M
+        distance_m = main.extent.distance(cross.extent)
+        return main.avenue_name != cross.avenue_name and distance_m <= MAX_AVENUE_DISTANCE_M
     return True
 
 
@@ -92,7 +93,7 @@ def _generate_options(mention: StreetMention, parsed: ParsedAddress) -> Iterator
 def _generate_avenue_options(avenue: NamedAvenue, parsed: ParsedAddress) -> Iterator[_StreetOption]:
     sections = find_avenue_sections(avenue.name)
     options = [
-        _StreetOption(street, 0, section.name, shapely.from_wkb(bytes(section.extent)))
+        _StreetOption(street, 0, section.name, section.geometry.convex_hull)
         for section in sections
         if (street := parse_street_name(section.street_name))
     ]

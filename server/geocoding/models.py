@@ -1,5 +1,9 @@
+from functools import cached_property
+
+import shapely
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
+from shapely.geometry.base import BaseGeometry
 
 
 class NamedFeature(models.Model):
@@ -11,8 +15,12 @@ class NamedFeature(models.Model):
     class Meta:
         abstract = True
         indexes = [
+            # With fastupdate, an import leaves a pending list that forces sequential scans.
             GinIndex(
-                name="%(class)s_key_trigrams", fields=["search_key"], opclasses=["gin_trgm_ops"]
+                name="%(class)s_key_trigrams",
+                fields=["search_key"],
+                opclasses=["gin_trgm_ops"],
+                fastupdate=False,
             )
         ]
 
@@ -51,7 +59,11 @@ class AvenueSection(NamedFeature):
 
     street_name = models.TextField()
     length_m = models.FloatField()
-    extent = models.BinaryField(help_text="WKB convex hull of the section, in projected metres.")
+    extent = models.BinaryField(help_text="WKB lines of the section, in projected metres.")
+
+    @cached_property
+    def geometry(self) -> BaseGeometry:
+        return shapely.from_wkb(bytes(self.extent))
 
 
 class Intersection(models.Model):

@@ -41,7 +41,10 @@ class Migration(migrations.Migration):
                 "abstract": False,
                 "indexes": [
                     django.contrib.postgres.indexes.GinIndex(
-                        fields=["search_key"], name="area_key_trigrams", opclasses=["gin_trgm_ops"]
+                        fields=["search_key"],
+                        name="area_key_trigrams",
+                        opclasses=["gin_trgm_ops"],
+                        fastupdate=False,
                     )
                 ],
             },
@@ -61,9 +64,7 @@ class Migration(migrations.Migration):
                 ("length_m", models.FloatField()),
                 (
                     "extent",
-                    models.BinaryField(
-                        help_text="WKB convex hull of the section, in projected metres."
-                    ),
+                    models.BinaryField(help_text="WKB lines of the section, in projected metres."),
                 ),
             ],
             options={
@@ -73,6 +74,7 @@ class Migration(migrations.Migration):
                         fields=["search_key"],
                         name="avenuesection_key_trigrams",
                         opclasses=["gin_trgm_ops"],
+                        fastupdate=False,
                     )
                 ],
             },
@@ -126,6 +128,7 @@ class Migration(migrations.Migration):
                         fields=["search_key"],
                         name="station_key_trigrams",
                         opclasses=["gin_trgm_ops"],
+                        fastupdate=False,
                     )
                 ],
             },

@@ -112,3 +112,11 @@ def test_labels_a_shared_short_name_with_the_avenue_that_was_found(run_import):
     )
 
     assert geocode_address("autopista con 30")[0].label == "Autopista Sur con Carrera 30"
+
+
+def test_crosses_two_avenues_that_are_both_numbered_as_carreras(run_import):
+    boyaca = create_street("Carrera 20", [(10, 20), (30, 20)], alt_name="Avenida Boyacá")
+    suba = create_street("Transversal 18", [(15, 15), (25, 25)], alt_name="Avenida Suba")
+    run_import([boyaca, suba, *create_crossing(5)])
+
+    assert measure_error_m(geocode_address("boyaca con suba")[0], 20, 20) < 1
