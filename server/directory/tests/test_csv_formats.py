@@ -81,3 +81,15 @@ def test_other_cells_decide_the_order_of_day_and_month():
 
 def test_restores_a_month_that_excel_rewrote():
     assert normalize_dates(["jul-25", "sept-26"]) == ["2025-07", "2026-09"]
+
+
+@pytest.mark.parametrize(
+    "damaged_bytes", ["ñ".encode("cp1252"), "\N{REPLACEMENT CHARACTER}".encode()]
+)
+def test_rejects_mixed_encodings_and_lost_characters(content_directory, damaged_bytes):
+    damaged_csv = CLEAN_CSV.encode().replace("ñ".encode(), damaged_bytes)
+    (content_directory / "institutions.csv").write_bytes(damaged_csv)
+
+    [error] = list_errors(content_directory)
+    assert error.startswith("institutions.csv, line 2:")
+    assert "wrong encoding" in error
