@@ -20,7 +20,7 @@ logconfig_dict = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        "gunicorn.error": {"level": "INFO", "filters": ["requests"], "propagate": True},
+        "gunicorn.error": {"filters": ["requests"], "propagate": True},
         # An access log would hold client addresses and query strings.
         "gunicorn.access": {"level": "CRITICAL", "propagate": False},
     },

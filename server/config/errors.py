@@ -34,6 +34,7 @@ class ApiError(APIException):
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response:
     """REST framework's `EXCEPTION_HANDLER`."""
     if isinstance(exception, OperationalError | InterfaceError):
+        logger.error("The database is unavailable (%s)", type(exception).__name__)
         exception = ApiError(503, "database_unavailable", "The database is unavailable.")
     elif isinstance(exception, TooManyFieldsSent):
         exception = ApiError(400, "invalid_parameter", "The query has too many parameters.")

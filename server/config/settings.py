@@ -21,6 +21,8 @@ ALLOWED_HOSTS = env.list(
 )
 
 CONTENT_DIRECTORY = BASE_DIR / "content"
+# How long a worker may serve the previous directory after an import.
+DIRECTORY_POLL_INTERVAL_S = 1
 ROUTING_TILES_DIRECTORY = Path(
     env.str("ROUTING_TILES_DIRECTORY", default=str(BASE_DIR / "var" / "tiles"))
 )
@@ -52,13 +54,15 @@ DATABASE_URL: str = env.str(
     "DATABASE_URL", default="postgres://postgres:postgres@localhost:5432/albor"
 )
 DATABASES = {"default": env.db_url_config(DATABASE_URL)}
+if DATABASES["default"].get("ENGINE") != "django.db.backends.postgresql":
+    raise ImproperlyConfigured("DATABASE_URL must be postgres://USER:PASSWORD@HOST:PORT/NAME.")
 # The development server starts a thread per request, so it cannot reuse connections.
 DATABASES["default"].setdefault("CONN_MAX_AGE", 0 if DEBUG else 600)
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-# The rate limit's counters. They stay in the worker's memory.
+# In the worker's memory, so that the rate limit's counters never reach a disk.
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",

@@ -5,6 +5,8 @@ import json
 from datetime import datetime, timedelta
 from functools import lru_cache
 
+from django.conf import settings
+from django.core.cache import cache
 from django.db import transaction
 from django.utils import timezone
 
@@ -13,6 +15,9 @@ from directory.document import DirectoryContent, compute_version, render_directo
 from directory.models import Publication
 
 MAX_REMOVED_FRACTION = 1 / 5
+
+# A publication's `version` and `updated_at`.
+type Revision = tuple[str, datetime]
 
 
 class ExcessiveRemovalError(Exception):
@@ -47,13 +52,23 @@ def compare_with_publication(publication: Publication | None, body: bytes) -> Ch
 
 
 def get_publication() -> Publication | None:
-    """Returns the current row. Its bodies are read once per publication and process."""
-    cache_key = Publication.objects.values_list("version", "updated_at").first()
-    return _load_publication(cache_key) if cache_key else None
+    """Returns the published row from this process's memory.
+
+    The database is asked for a newer one once per `DIRECTORY_POLL_INTERVAL_S`.
+    """
+    revision = cache.get_or_set(
+        "directory-revision", _query_revision, timeout=settings.DIRECTORY_POLL_INTERVAL_S
+    )
+    return _load_publication(revision) if revision else None
+
+
+def _query_revision() -> Revision | None:
+    return Publication.objects.values_list("version", "updated_at").first()
 
 
 @lru_cache(maxsize=1)
-def _load_publication(cache_key: tuple[str, datetime]) -> Publication:
+def _load_publication(revision: Revision) -> Publication:
+    """`revision` only serves as the cache key."""
     return Publication.objects.get()
 
 

@@ -5,13 +5,13 @@ import os
 import socket
 import subprocess
 import sys
-from urllib.parse import urlsplit
 
 import pytest
 from django.conf import settings
 from django.db import connection
 from psycopg import sql
 
+from benchmarks.support import get_database_url
 from config.database import connect_to_maintenance_database
 
 
@@ -35,7 +35,7 @@ def unreachable_database_url():
 @pytest.fixture
 def missing_database_url(db):
     name = f"{connection.settings_dict['NAME']}_missing"
-    yield urlsplit(settings.DATABASE_URL)._replace(path=name).geturl()
+    yield get_database_url(name)
     with connect_to_maintenance_database() as server:
         server.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 

@@ -81,11 +81,11 @@ def test_recovers_from_a_database_outage(server):
     with simulate_database_outage():
         assert fetch_status(server, "/health") == 503
 
-    assert fetch_status(server, "/directory.json") == 200
+    assert fetch_status(server, "/health") == 200
 
 
 def test_replaces_a_connection_that_was_terminated_while_idle(server):
     with simulate_database_outage():
         pass
 
-    assert fetch_status(server, "/directory.json") == 200
+    assert fetch_status(server, "/health") == 200

@@ -1,5 +1,4 @@
 import pytest
-from django.core.cache import cache
 
 pytestmark = pytest.mark.django_db
 
@@ -8,7 +7,6 @@ pytestmark = pytest.mark.django_db
 def allow_one_request(settings, allow_unlimited_http_requests):
     settings.RATE_LIMIT = "1/hour"
     set_proxy_count(settings, 1)
-    cache.clear()
 
 
 def set_proxy_count(settings, proxy_count):

@@ -44,10 +44,20 @@ def test_does_not_compress_for_a_client_that_refuses_gzip(client, published_dire
     assert "Content-Encoding" not in response
 
 
-def test_a_repeated_request_reads_only_the_version(
+def test_a_request_after_the_poll_interval_reads_only_the_version(
     client, published_directory, django_assert_num_queries
 ):
     with django_assert_num_queries(1) as queries:
         client.get("/directory.json")
 
     assert "body" not in queries[0]["sql"]
+
+
+def test_a_request_within_the_poll_interval_makes_no_query(
+    client, published_directory, settings, django_assert_num_queries
+):
+    settings.DIRECTORY_POLL_INTERVAL_S = 3600
+    client.get("/directory.json")
+
+    with django_assert_num_queries(0):
+        assert client.get("/directory.json").json() == published_directory
