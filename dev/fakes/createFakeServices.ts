@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import type { Services } from '../../src/platform/services';
 import { createFakeContactPickerService } from './fakeContactPickerService';
 import type { FakeDevice } from './fakeDevice';
@@ -28,6 +29,7 @@ export function createFakeServices(device: FakeDevice): FakeServices {
     location: createFakeLocationService(device),
     sms: createFakeSmsService(device),
     mapViews: hasMapsKey ? fakeMapViews : null,
+    appVersion: version,
     operatingSystem,
     deviceLanguageCode,
     SafeAreaProvider: FakeSafeAreaProvider,

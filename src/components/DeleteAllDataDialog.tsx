@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../hooks/useAppContext';
-import { Dialog } from './overlay/Dialog';
+import { DeleteDialog } from './overlay/DeleteDialog';
 
 export function DeleteAllDataDialog({ onDismiss }: { onDismiss(): void }): ReactNode {
   const { t } = useTranslation();
@@ -14,12 +14,11 @@ export function DeleteAllDataDialog({ onDismiss }: { onDismiss(): void }): React
   }
 
   return (
-    <Dialog
-      icon="trash-outline"
-      tone="danger"
+    <DeleteDialog
       title={t('deleteAll.title')}
       message={t('deleteAll.message')}
-      actions={[{ variant: 'danger', label: t('deleteAll.confirm'), onPress: confirmDeletion }]}
+      confirmLabel={t('deleteAll.confirm')}
+      onConfirm={confirmDeletion}
       onDismiss={onDismiss}
     />
   );

@@ -7,7 +7,7 @@ import type { RecordStore } from '../store/recordStore';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { LoadingIndicator } from './LoadingIndicator';
-import { Dialog } from './overlay/Dialog';
+import { DeleteDialog } from './overlay/DeleteDialog';
 
 type Props<Data> = PropsWithChildren<{ store: RecordStore<Data> }>;
 
@@ -45,12 +45,10 @@ export function RecordGuard<Data>({ store, children }: Props<Data>): ReactNode {
         onPress={() => setIsConfirmingErase(true)}
       />
       {isConfirmingErase && (
-        <Dialog
-          icon="trash-outline"
-          tone="danger"
+        <DeleteDialog
           title={t('storage.eraseRecordTitle')}
           message={t('storage.eraseRecordMessage')}
-          actions={[{ variant: 'danger', label: t('actions.delete'), onPress: eraseRecord }]}
+          onConfirm={eraseRecord}
           onDismiss={() => setIsConfirmingErase(false)}
         />
       )}

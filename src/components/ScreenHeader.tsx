@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CHROME_FONT_SCALE, sizes, spacing } from '../theme';
@@ -15,7 +15,16 @@ export type ScreenHeaderProps = {
   headerAction?: ReactNode;
 };
 
-/** Leaves its right end free for Quick Exit, which the app draws above every screen. */
+/** Leaves the right end free for Quick Exit, which the app draws above every screen. */
+export const headerRowStyle: ViewStyle = {
+  minHeight: sizes.header,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.sm,
+  paddingLeft: spacing.lg,
+  paddingRight: spacing.lg + sizes.quickExitWidth + spacing.sm,
+};
+
 export function ScreenHeader({
   title,
   onBack,
@@ -25,7 +34,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View testID="chrome" style={[styles.header, { marginTop: insets.top }]}>
+    <View testID="chrome" style={[headerRowStyle, { marginTop: insets.top }]}>
       {onBack && <IconButton icon="chevron-back" label={t('actions.goBack')} onPress={onBack} />}
       {headerLeading}
       <AppText
@@ -42,13 +51,5 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.lg + sizes.quickExitWidth + spacing.sm,
-  },
   title: { flex: 1 },
 });

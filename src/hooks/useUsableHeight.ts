@@ -10,7 +10,7 @@ export function useUsableHeight(): number {
   return (useSafeAreaFrame().height - top - bottom) / Math.max(fontScale, 1);
 }
 
-/** True when first run and the PIN screens need their tighter layout to fit without scrolling. */
+/** True when a screen needs its tighter layout to fit without scrolling. */
 export function useIsCompactHeight(): boolean {
   return useUsableHeight() < MIN_REGULAR_HEIGHT;
 }

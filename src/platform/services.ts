@@ -55,6 +55,7 @@ export interface Services extends StorageServices {
   sms: SmsService;
   /** Null on Android without a Maps key, where mounting a map crashes the process. */
   mapViews: MapViews | null;
+  appVersion: string;
   operatingSystem: 'android' | 'ios';
   deviceLanguageCode: string | null;
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -7,7 +7,7 @@ import { AlertEventCard } from '../components/alert/AlertEventCard';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Footnote } from '../components/Footnote';
-import { Dialog } from '../components/overlay/Dialog';
+import { DeleteDialog } from '../components/overlay/DeleteDialog';
 import { RecordGuard } from '../components/RecordGuard';
 import { Screen, screenContentStyle } from '../components/Screen';
 import { MAX_ALERT_EVENT_COUNT } from '../domain/alertEvent';
@@ -80,14 +80,10 @@ export function AlertHistoryScreen({ navigation }: ScreenProps<'AlertHistory'>):
         ListFooterComponentStyle={styles.footnotes}
       />
       {isConfirming && (
-        <Dialog
-          icon="trash-outline"
-          tone="danger"
+        <DeleteDialog
           title={t('history.clearTitle')}
           message={t('history.clearMessage')}
-          actions={[
-            { variant: 'danger', label: t('common:actions.delete'), onPress: clearHistory },
-          ]}
+          onConfirm={clearHistory}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

@@ -9,7 +9,7 @@ import { TemplatePreview } from '../components/alert/TemplatePreview';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
-import { FormExitGuard } from '../components/contacts/FormExitGuard';
+import { FormExitGuard } from '../components/FormExitGuard';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
 import { MAX_ALERT_TEMPLATE_LENGTH, settingsSchema } from '../domain/settings';

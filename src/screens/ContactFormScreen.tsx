@@ -7,7 +7,7 @@ import { Button } from '../components/Button';
 import { ContactFields } from '../components/contacts/ContactFields';
 import { DeleteContactButton } from '../components/contacts/DeleteContactButton';
 import { DeviceContactPicker } from '../components/contacts/DeviceContactPicker';
-import { FormExitGuard } from '../components/contacts/FormExitGuard';
+import { FormExitGuard } from '../components/FormExitGuard';
 import { Footnote } from '../components/Footnote';
 import { Screen } from '../components/Screen';
 import type { ContactDetails } from '../domain/contact';

@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { LargePhoneNumber } from '../components/call/LargePhoneNumber';
 import { Card } from '../components/Card';
-import { FormExitGuard } from '../components/contacts/FormExitGuard';
+import { FormExitGuard } from '../components/FormExitGuard';
 import { Footnote } from '../components/Footnote';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';

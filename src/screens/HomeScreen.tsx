@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BrandMark } from '../components/artwork/BrandMark';
@@ -20,10 +18,11 @@ import { useStores } from '../hooks/useAppContext';
 import { useAppName } from '../hooks/useAppName';
 import { useCurrentTimeMs } from '../hooks/useCurrentTime';
 import { useHomeText } from '../hooks/useHomeText';
+import { useUsableHeight } from '../hooks/useUsableHeight';
 
 const GREETING_REFRESH_INTERVAL_MS = 10 * 60_000;
-/** Below this height, at the default font size, the greeting would push Alert off the screen. */
-const MIN_HEIGHT_FOR_GREETING = 560;
+/** Below this usable height, the greeting would push Alert off the screen. */
+const MIN_HEIGHT_FOR_GREETING = 520;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation(['common', 'home']);
@@ -31,8 +30,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const contactCount = useStore(useStores().contacts, (state) => state.data.length);
   const dayPeriod = getDayPeriod(useCurrentTimeMs(GREETING_REFRESH_INTERVAL_MS));
-  const { fontScale } = useWindowDimensions();
-  const showsGreeting = useSafeAreaFrame().height / fontScale >= MIN_HEIGHT_FOR_GREETING;
+  const showsGreeting = useUsableHeight() >= MIN_HEIGHT_FOR_GREETING;
 
   return (
     <Screen

@@ -5,7 +5,7 @@ import type { Assessment } from '../../domain/assessment';
 import { formatDate } from '../../domain/bogotaTime';
 import { useStores } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
-import { Dialog } from '../overlay/Dialog';
+import { DeleteDialog } from '../overlay/DeleteDialog';
 
 type Props = { assessment: Assessment; onDismiss(): void };
 
@@ -21,12 +21,10 @@ export function DeleteAssessmentDialog({ assessment, onDismiss }: Props): ReactN
   }
 
   return (
-    <Dialog
-      icon="trash-outline"
-      tone="danger"
+    <DeleteDialog
       title={t('deletion.title')}
       message={t('deletion.message', { date })}
-      actions={[{ variant: 'danger', label: t('common:actions.delete'), onPress: confirmDeletion }]}
+      onConfirm={confirmDeletion}
       onDismiss={onDismiss}
     />
   );

@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { Dialog } from '../overlay/Dialog';
+import { DeleteDialog } from '../overlay/DeleteDialog';
 import { Tag } from '../Tag';
 import { ProgressBar } from './ProgressBar';
 
@@ -52,12 +52,10 @@ export function DraftCard({ draft }: { draft: AssessmentDraft }): ReactNode {
         />
       </View>
       {isConfirmingDeletion && (
-        <Dialog
-          icon="trash-outline"
-          tone="danger"
+        <DeleteDialog
           title={t('draft.deleteTitle')}
           message={t('draft.deleteMessage')}
-          actions={[{ variant: 'danger', label: t('common:actions.delete'), onPress: deleteDraft }]}
+          onConfirm={deleteDraft}
           onDismiss={() => setIsConfirmingDeletion(false)}
         />
       )}

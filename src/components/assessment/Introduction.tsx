@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AssessmentSetting } from '../../domain/assessment';
 import { getQuestions } from '../../domain/questions';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Footnote } from '../Footnote';
@@ -16,7 +16,7 @@ type Props = { setting: AssessmentSetting; onBack(): void; onStart(): void };
 
 export function Introduction({ setting, onBack, onStart }: Props): ReactNode {
   const { t } = useTranslation(['assessment', 'result']);
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactHeight();
   const questionCount = getQuestions(setting).length;
   return (
     <Screen
@@ -24,7 +24,7 @@ export function Introduction({ setting, onBack, onStart }: Props): ReactNode {
       onBack={onBack}
       footer={<Button label={t('introduction.start')} onPress={onStart} />}
     >
-      {!isShortScreen && (
+      {!isCompact && (
         <HeroCard title={t('introduction.title')} message={t('introduction.message')} />
       )}
       <AppText color="text">{t(`settings.${setting}.introduction`)}</AppText>

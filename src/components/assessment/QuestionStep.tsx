@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-na
 
 import type { AnswerValue } from '../../domain/assessment';
 import type { Question } from '../../domain/questions';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
 import { MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
@@ -41,7 +41,7 @@ export function QuestionStep({
   const scrollRef = useRef<ScrollView>(null);
   const { fontScale } = useWindowDimensions();
   // On a short screen the options join the fixed footer, unless large text would make it too tall.
-  const isCompact = useIsShortScreen() && fontScale <= MAX_CHROME_FONT_SCALE;
+  const isCompact = useIsCompactHeight() && fontScale <= MAX_CHROME_FONT_SCALE;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AssessmentSetting } from '../../domain/assessment';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsCompactHeight } from '../../hooks/useUsableHeight';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -20,14 +20,14 @@ const SETTING_ICONS: Record<AssessmentSetting, IconName> = {
 
 export function SettingCard({ setting, onPress }: Props): ReactNode {
   const { t } = useTranslation('assessment');
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactHeight();
   return (
     <Card onPress={onPress} style={styles.card}>
-      {!isShortScreen && <SettingArtwork setting={setting} />}
+      {!isCompact && <SettingArtwork setting={setting} />}
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          {isShortScreen && <IconBadge icon={SETTING_ICONS[setting]} tone="gradient" />}
-          <AppText variant={isShortScreen ? 'subheading' : 'heading'} style={styles.title}>
+          {isCompact && <IconBadge icon={SETTING_ICONS[setting]} tone="gradient" />}
+          <AppText variant={isCompact ? 'subheading' : 'heading'} style={styles.title}>
             {t(`settings.${setting}.title`)}
           </AppText>
           <Icon name="chevron-forward" />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Contact } from '../../domain/contact';
 import { useStores } from '../../hooks/useAppContext';
 import { Button } from '../Button';
-import { Dialog } from '../overlay/Dialog';
+import { DeleteDialog } from '../overlay/DeleteDialog';
 
 type Props = { contact: Contact; onDeleted(): void };
 
@@ -29,14 +29,10 @@ export function DeleteContactButton({ contact, onDeleted }: Props): ReactNode {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
-          icon="trash-outline"
-          tone="danger"
+        <DeleteDialog
           title={t('deletion.title', { name: contact.name })}
           message={t('deletion.message')}
-          actions={[
-            { variant: 'danger', label: t('common:actions.delete'), onPress: deleteContact },
-          ]}
+          onConfirm={deleteContact}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

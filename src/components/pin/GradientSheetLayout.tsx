@@ -4,7 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCompactHeight } from '../../hooks/useUsableHeight';
-import { gradients, makeStyles, radii, sizes, spacing } from '../../theme';
+import { gradients, makeStyles, radii, spacing } from '../../theme';
+import { headerRowStyle } from '../ScreenHeader';
 
 type Props = {
   /** Controls to the left of Quick Exit. */
@@ -33,7 +34,7 @@ export function GradientSheetLayout({
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <View testID="chrome" style={styles.headerControls}>
+        <View testID="chrome" style={headerRowStyle}>
           {headerControls}
         </View>
       </View>
@@ -62,14 +63,6 @@ export function GradientSheetLayout({
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   header: { backgroundColor: gradients.brandReversed[0] },
-  headerControls: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.lg + sizes.quickExitWidth + spacing.sm,
-  },
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, paddingBottom: radii.sheet },
   sheet: {

@@ -72,6 +72,11 @@ export const common: typeof spanish = {
     eraseRecordMessage:
       'What you had saved here will be lost. The rest of your data stays as it is.',
   },
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you typed is not saved yet.',
+    keepEditing: 'Keep editing',
+  },
   deleteAll: {
     action: 'Delete all my data',
     title: 'Delete all your data?',

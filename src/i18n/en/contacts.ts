@@ -72,9 +72,4 @@ export const contacts: typeof spanish = {
     message: 'They will no longer get your alerts. The contacts on your phone do not change.',
     done: 'Contact deleted',
   },
-  unsaved: {
-    title: 'Discard your changes?',
-    message: 'What you typed is not saved yet.',
-    keepEditing: 'Keep editing',
-  },
 };

@@ -69,6 +69,11 @@ export const common = {
     eraseRecordTitle: '¿Borrar esta parte?',
     eraseRecordMessage: 'Lo que tenías guardado aquí se pierde. El resto de tus datos no cambia.',
   },
+  unsaved: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aún no está guardado.',
+    keepEditing: 'Seguir editando',
+  },
   deleteAll: {
     action: 'Borrar todos mis datos',
     title: '¿Borrar todos tus datos?',

@@ -70,9 +70,4 @@ export const contacts = {
     message: 'Ya no recibirá tus alertas. Los contactos de tu teléfono no cambian.',
     done: 'Contacto borrado',
   },
-  unsaved: {
-    title: '¿Descartar los cambios?',
-    message: 'Lo que escribiste aún no está guardado.',
-    keepEditing: 'Seguir editando',
-  },
 };

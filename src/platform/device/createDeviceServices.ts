@@ -59,6 +59,7 @@ export function createDeviceServices(): Services {
     screenProtection,
     sms,
     mapViews: operatingSystem === 'ios' || hasAndroidMapsKey ? mapViews : null,
+    appVersion: Constants.expoConfig?.version ?? '',
     operatingSystem,
     deviceLanguageCode: getLocales()[0].languageCode,
     SafeAreaProvider: ({ children }) =>

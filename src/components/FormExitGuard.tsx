@@ -2,13 +2,13 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../overlay/Dialog';
+import { Dialog } from './overlay/Dialog';
 
 type Props = { hasChanges: boolean; isComplete: boolean };
 
 /** Asks before a screen with unsaved changes closes, and closes it once `isComplete`. */
 export function FormExitGuard({ hasChanges, isComplete }: Props): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -27,7 +27,7 @@ export function FormExitGuard({ hasChanges, isComplete }: Props): ReactNode {
       actions={[
         {
           variant: 'danger',
-          label: t('common:actions.discard'),
+          label: t('actions.discard'),
           onPress: () => navigation.dispatch(blockedAction),
         },
       ]}
