@@ -35,7 +35,7 @@ def test_lists_an_institution_over_500_m_from_its_address():
 def test_names_the_alternative_that_matches_the_point():
     [row] = get_report_rows("Calle 18 # 5-10", *get_corner(-18, 5))
 
-    assert "the point is near Calle 18 Sur # 5-10" in row
+    assert "the point is near the alternative Calle 18 Sur # 5-10" in row
 
 
 def test_lists_an_address_that_is_not_found():

@@ -46,5 +46,5 @@ def _describe_mismatch(institution: dict[str, Any]) -> str | None:
         description += f" ({matches[0].precision})"
     for match, distance_m in zip(matches, distances_m, strict=True):
         if distance_m <= MAX_DISTANCE_M:
-            return f"{description}; the point is near {match.label}"
+            return f"{description}; the point is near the alternative {match.label}"
     return description
