@@ -63,7 +63,10 @@ defineState('route-loading', (app) => openRoute(app, 'walk', { geoFault: 'hangs'
 
 defineState('route-not-found', (app) => openRoute(app, 'walk', { routeFault: 'no_route' }));
 
-defineState('route-no-origin', (app) => openRoute(app, 'walk', { locationPermission: 'denied' }));
+defineState('route-no-origin', async (app) => {
+  await openInstitution(app, { device: { locationPermission: 'denied' } });
+  await app.pressControl(app.t('institution:route.title'));
+});
 
 defineState('route-offline', (app) => openRoute(app, 'walk', { isConnected: false }));
 

@@ -6,6 +6,7 @@ import { normalizeSearchText } from './searchText';
 
 const STOP_WORDS = new Set(['de', 'del', 'el', 'en', 'la', 'las', 'los', 'y']);
 const MIN_FUZZY_TERM_LENGTH = 6;
+const MAX_EDIT_DISTANCE = 1;
 
 /** What people call institutions whose official names omit the word. */
 const CATEGORY_ALIASES = new Map<string | null, string>([
@@ -23,44 +24,64 @@ export type SearchMatches = Map<string, 'name' | 'locality'>;
 /** Returns null when `query` has no searchable term. */
 export type InstitutionSearch = (query: string) => SearchMatches | null;
 
-function splitTerms(text: string): string[] {
-  return normalizeSearchText(text)
-    .split(/[^a-z\d]+/)
-    .filter((term) => term !== '' && !STOP_WORDS.has(term));
+type SearchDocument = { id: string; name: string; nameAndLocality: string };
+
+/** Normalizes `text` with a space before each word, so that ` term` matches a word's start. */
+function toWordText(text: string): string {
+  return normalizeSearchText(` ${text}`).replace(/[^a-z\d]+/g, ' ');
 }
 
-function buildSearchIndex(institutions: Institution[]): MiniSearch {
-  const searchIndex = new MiniSearch({
-    fields: ['name', 'locality'],
-    storeFields: ['institutionId'],
-    tokenize: splitTerms,
-    searchOptions: {
-      combineWith: 'AND',
-      prefix: true,
-      fuzzy: (term) => (term.length >= MIN_FUZZY_TERM_LENGTH ? 1 : false),
-    },
-  });
-  searchIndex.addAll(
-    institutions.map((institution, index) => ({
-      id: index,
-      institutionId: institution.id,
-      name: `${institution.name} ${CATEGORY_ALIASES.get(resolveCategory(institution)) ?? ''}`,
-      locality: institution.locality,
-    })),
-  );
-  return searchIndex;
+function createSearchDocument(institution: Institution): SearchDocument {
+  const aliases = CATEGORY_ALIASES.get(resolveCategory(institution)) ?? '';
+  const name = toWordText(`${institution.name} ${aliases}`);
+  return {
+    id: institution.id,
+    name,
+    nameAndLocality: name + toWordText(institution.locality ?? ''),
+  };
 }
 
-/** The search index is built on the first query, so opening the list does not wait for it. */
+/** Indexes the distinct words only, which is much faster than indexing every document. */
+function buildVocabulary(documents: SearchDocument[]): MiniSearch {
+  const words = new Set(documents.flatMap(({ nameAndLocality }) => nameAndLocality.split(' ')));
+  const vocabulary = new MiniSearch({ fields: ['id'] });
+  for (const word of words) {
+    if (word.length >= MIN_FUZZY_TERM_LENGTH - MAX_EDIT_DISTANCE) vocabulary.add({ id: word });
+  }
+  return vocabulary;
+}
+
+function hasWordPrefix(wordText: string, prefixes: string[]): boolean {
+  return prefixes.some((prefix) => wordText.includes(` ${prefix}`));
+}
+
+/** Prepares its data on the first query that needs it, so opening the list does not wait. */
 export function createInstitutionSearch(institutions: Institution[]): InstitutionSearch {
-  let searchIndex: MiniSearch | undefined;
+  let documents: SearchDocument[] | undefined;
+  let vocabulary: MiniSearch | undefined;
+
+  function getDocuments(): SearchDocument[] {
+    documents ??= institutions.map(createSearchDocument);
+    return documents;
+  }
+
+  function getSpellings(term: string): string[] {
+    if (term.length < MIN_FUZZY_TERM_LENGTH) return [term];
+    vocabulary ??= buildVocabulary(getDocuments());
+    return [term, ...vocabulary.search(term, { fuzzy: MAX_EDIT_DISTANCE }).map(({ id }) => id)];
+  }
+
   return (query) => {
-    if (splitTerms(query).length === 0) return null;
-    searchIndex ??= buildSearchIndex(institutions);
+    const terms = toWordText(query)
+      .split(' ')
+      .filter((term) => term !== '' && !STOP_WORDS.has(term));
+    if (terms.length === 0) return null;
+    const termSpellings = terms.map(getSpellings);
     const matches: SearchMatches = new Map();
-    for (const { institutionId, match } of searchIndex.search(query)) {
-      const matchesName = Object.values(match).some((fields) => fields.includes('name'));
-      matches.set(institutionId, matchesName ? 'name' : 'locality');
+    for (const { id, name, nameAndLocality } of getDocuments()) {
+      if (!termSpellings.every((spellings) => hasWordPrefix(nameAndLocality, spellings))) continue;
+      const matchesName = termSpellings.some((spellings) => hasWordPrefix(name, spellings));
+      matches.set(id, matchesName ? 'name' : 'locality');
     }
     return matches;
   };

@@ -8,8 +8,8 @@ const BOGOTA_REGION: MapRegion = { lat: 4.64, lon: -74.11, latDelta: 0.3, lonDel
 const MIN_DELTA = 0.006;
 const PADDING_FACTOR = 1.4;
 const NEARBY_POINT_COUNT = 6;
-const MAX_ORIGIN_DISTANCE_M = 50_000;
-const URBAN_RADIUS_M = 25_000;
+/** Covers the urban area. Points in rural Sumapaz would shrink the city to one cluster. */
+const NEARBY_RADIUS_M = 25_000;
 
 function getRange(values: number[]): { center: number; delta: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
@@ -29,18 +29,19 @@ export function getEnclosingRegion(points: Coordinates[]): MapRegion {
   };
 }
 
+function selectNearbyPoints(points: Coordinates[], center: Coordinates): Coordinates[] {
+  return points.filter((point) => getDistanceM(center, point) <= NEARBY_RADIUS_M);
+}
+
 /**
- * Encloses `origin` and the first of `points`, which are sorted by distance from it. Without an
- * origin, or with one outside the city, it encloses the urban points: those in rural Sumapaz
- * would shrink the city to one cluster.
+ * Encloses `origin` and the first nearby `points`, which are sorted by distance from it. When none
+ * is nearby, it encloses the urban points, or else every point.
  */
 export function getResultsRegion(points: Coordinates[], origin: Coordinates | null): MapRegion {
-  const [nearestPoint] = points;
-  if (origin && nearestPoint && getDistanceM(origin, nearestPoint) <= MAX_ORIGIN_DISTANCE_M) {
-    return getEnclosingRegion([origin, ...points.slice(0, NEARBY_POINT_COUNT)]);
+  const nearbyPoints = origin ? selectNearbyPoints(points, origin) : [];
+  if (origin && nearbyPoints.length > 0) {
+    return getEnclosingRegion([origin, ...nearbyPoints.slice(0, NEARBY_POINT_COUNT)]);
   }
-  const urbanPoints = points.filter(
-    (point) => getDistanceM(BOGOTA_REGION, point) <= URBAN_RADIUS_M,
-  );
+  const urbanPoints = selectNearbyPoints(points, BOGOTA_REGION);
   return getEnclosingRegion(urbanPoints.length > 0 ? urbanPoints : points);
 }

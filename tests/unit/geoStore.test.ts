@@ -64,6 +64,13 @@ describe('cache', () => {
 });
 
 describe('clearGeoData', () => {
+  test('removes the origin', async () => {
+    const { store } = createTestStore();
+    await store.searchAddress('kennedy');
+    store.clearGeoData();
+    expect(store.getState().origin).toBeNull();
+  });
+
   test('a late route does not refill the cache', async () => {
     const { store, device } = createTestStore();
     const pendingRoute = store.getRoute(REQUEST);
@@ -129,7 +136,7 @@ describe('device origin', () => {
     expect(store.getState()).toMatchObject({ originError: 'no_fix', isResolvingOrigin: false });
   });
 
-  test('a failed refresh keeps an origin under 15 min old', async () => {
+  test('falls back to the last known fix when the provider fails', async () => {
     const { store, device } = createTestStore();
     await store.refreshDeviceOrigin();
     device.setState({ currentFix: 'rejects', lastKnownFixAgeMs: 60_000 });

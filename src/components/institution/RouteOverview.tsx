@@ -15,6 +15,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { OfflineNotice } from '../findHelp/OfflineNotice';
 import { IconBadge } from '../IconBadge';
+import { Tag, TagRow } from '../Tag';
 import { TRAVEL_MODE_ICONS } from './travelModeIcons';
 
 type Props = { route: Route; mode: TravelMode; origin: Coordinates; destination: MapPin };
@@ -28,6 +29,7 @@ export function RouteOverview({ route, mode, origin, destination }: Props): Reac
   const { mapViews } = useServices();
   const isConnected = useSession((session) => session.isConnected);
   const path = useMemo(() => route.geometry.map(([lon, lat]) => ({ lat, lon })), [route]);
+  const rides = route.steps.flatMap((step) => step.transit ?? []);
   const duration = t('route.duration', { duration: formatTravelDuration(route.durationS) });
   const distance = t(`route.distance.${mode}`, {
     distance: formatDistance(route.distanceM, language),
@@ -43,6 +45,13 @@ export function RouteOverview({ route, mode, origin, destination }: Props): Reac
           <View style={styles.text}>
             <AppText variant="heading">{duration}</AppText>
             <AppText variant="caption">{distance}</AppText>
+            {rides.length > 0 && (
+              <TagRow>
+                {rides.map(({ line }, index) => (
+                  <Tag key={index} label={t('route.ride.line', { line })} />
+                ))}
+              </TagRow>
+            )}
           </View>
         </View>
         {mapViews && isConnected && (
@@ -69,6 +78,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: spacing.xxs },
   map: { height: ROUTE_MAP_HEIGHT, overflow: 'hidden', backgroundColor: colors.neutralContainer },
 }));

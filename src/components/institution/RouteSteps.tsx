@@ -61,36 +61,38 @@ export function RouteSteps({ steps }: { steps: RouteStep[] }): ReactNode {
   return (
     <Section title={t('route.steps')}>
       <Card style={styles.card}>
-        {steps.map((step, index) => (
-          <View key={index} accessible style={styles.step}>
-            <View style={styles.timeline}>
-              <View testID="chrome" style={[styles.marker, step.transit && styles.rideMarker]}>
-                {step.transit ? (
-                  <Icon name="bus" size={sizes.iconSmall} color="onPrimary" />
-                ) : (
-                  <AppText
-                    variant="tag"
-                    color="primary"
-                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                  >
-                    {index + 1}
-                  </AppText>
-                )}
+        <View role="list">
+          {steps.map((step, index) => (
+            <View key={index} accessible role="listitem" style={styles.step}>
+              <View style={styles.timeline}>
+                <View testID="chrome" style={[styles.marker, step.transit && styles.rideMarker]}>
+                  {step.transit ? (
+                    <Icon name="bus" size={sizes.iconSmall} color="onPrimary" />
+                  ) : (
+                    <AppText
+                      variant="tag"
+                      color="primary"
+                      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    >
+                      {index + 1}
+                    </AppText>
+                  )}
+                </View>
+                {index < steps.length - 1 && <View style={styles.connector} />}
               </View>
-              {index < steps.length - 1 && <View style={styles.connector} />}
+              <View style={styles.details}>
+                <StepDetails step={step} />
+              </View>
             </View>
-            <View style={styles.details}>
-              <StepDetails step={step} />
-            </View>
-          </View>
-        ))}
+          ))}
+        </View>
       </Card>
     </Section>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  card: { gap: 0, paddingBottom: spacing.xs },
+  card: { paddingBottom: spacing.xs },
   step: { flexDirection: 'row', gap: spacing.md },
   timeline: { alignItems: 'center' },
   marker: {
