@@ -18,8 +18,10 @@ from routing.steps import (
 from routing.tile_store import TileBuild, get_published_build
 from routing.transit_labels import read_transit_labels
 
-# At 02:00, Valhalla's best itinerary waits at a stop until the first bus of the morning.
+# After the last bus, Valhalla's best itinerary waits at a stop until the next morning.
 MAX_WAIT_S = 30 * 60
+# The feed still lists final runs in these hours, but no later bus follows one that is missed.
+HOURS_WITHOUT_TRANSIT = range(0, 4)
 
 
 def compute_route(
@@ -30,6 +32,8 @@ def compute_route(
     _check_coverage("to", destination)
     departure_time = get_local_time()
     build = _get_usable_build(mode, departure_time)
+    if mode == "transit" and departure_time.hour in HOURS_WITHOUT_TRANSIT:
+        mode = "walk"
 
     request = create_engine_request(origin, destination, mode, departure_time)
     leg = find_leg(build.archive_path, request)

@@ -38,7 +38,7 @@ def build_transit_tiles(
     config_path = _write_config(work_directory, archive_path, feed_directory.parent)
     report_progress("Transit tiles 1/4: expanding frequency-based trips")
     expand_frequencies(feed_directory)
-    report_progress("Transit tiles 2/4: reading the timetable")
+    report_progress("Transit tiles 2/4: reading the timetable (the longest stage)")
     # Each thread would hold its own copy of the feed, which takes gigabytes.
     _run_executable(
         _get_executable_directory() / "valhalla_ingest_transit", config_path, "--concurrency=1"
@@ -48,7 +48,7 @@ def build_transit_tiles(
     # Both executables exit with status 0 after skipping a feed that they cannot parse.
     if not any((work_directory / "transit" / TRANSIT_LEVEL).rglob("*.gph")):
         raise GeodataImportError("Valhalla found no usable trips in the --gtfs feed.")
-    report_progress("Transit tiles 4/4: connecting stops to streets (the longest stage)")
+    report_progress("Transit tiles 4/4: connecting stops to streets")
     _build_archive(config_path, osm_path)
 
 

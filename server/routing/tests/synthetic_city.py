@@ -136,12 +136,13 @@ BUS_ROUTES = {
         ["A538", "G538", "G538"],
     ),
 }
-DEPARTURE_MINUTES = range(5 * 60, 22 * 60 + 1, 10)
+# Every 10 minutes from 05:00 to 22:00, and one final run at 02:00.
+DEPARTURE_MINUTES = [2 * 60, *range(5 * 60, 22 * 60 + 1, 10)]
 MINUTES_BETWEEN_STOPS = 5
 
 
 def create_gtfs_tables(end_date=None):
-    """Returns rows by file name. Buses leave every 10 min, 05:00-22:00, daily until `end_date`."""
+    """Returns rows by file name. Buses run daily until `end_date`, by default a year from now."""
     start_date = datetime.now(UTC) - timedelta(days=365)
     end_date = end_date or datetime.now(UTC) + timedelta(days=365)
     return {
