@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { gradients, makeStyles, radii, spacing } from '../theme';
+import { gradients, makeStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Sunrise } from './artwork/Sunrise';
 import { Card } from './Card';

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { sizes, useColors, type ColorName } from '../theme';
 
@@ -14,6 +14,10 @@ export function isIconName(name: string): name is IconName {
 type Props = { name: IconName; size?: number; color?: ColorName };
 
 /** Decorative: the surrounding control or text carries the meaning. */
-export function Icon({ name, size = sizes.icon, color = 'primary' }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = 'primary',
+}: Props): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

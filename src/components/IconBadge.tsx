@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gradients, radii, sizes, toneColors, useColors, type Tone } from '../theme';
@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 type Props = { icon: IconName; tone?: Tone | 'gradient' };
 
 /** An icon on a pale circle, or on a gradient tile. */
-export function IconBadge({ icon, tone = 'primary' }: Props): ReactNode {
+export const IconBadge = memo(function IconBadge({ icon, tone = 'primary' }: Props): ReactNode {
   const colors = useColors();
   if (tone === 'gradient') {
     return (
@@ -23,7 +23,7 @@ export function IconBadge({ icon, tone = 'primary' }: Props): ReactNode {
       <Icon name={icon} color={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, toneColors, useColors, type Tone } from '../theme';
@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 
 type Props = { label: string; tone?: Tone; icon?: IconName };
 
-export function Tag({ label, tone = 'primary', icon }: Props): ReactNode {
+export const Tag = memo(function Tag({ label, tone = 'primary', icon }: Props): ReactNode {
   const { foreground, container } = toneColors[tone];
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[container] }]}>
@@ -17,7 +17,7 @@ export function Tag({ label, tone = 'primary', icon }: Props): ReactNode {
       </AppText>
     </View>
   );
-}
+});
 
 export function TagRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;

@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -24,11 +24,10 @@ export function RightsScreen(): ReactNode {
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Rights');
   if (!isSelectedTab && query !== '') setQuery('');
 
-  const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => {
-    if (topics === null || !isSearchableQuery(deferredQuery)) return null;
-    return findTopics(topics, searchTopics(deferredQuery));
-  }, [topics, searchTopics, deferredQuery]);
+    if (topics === null || !isSearchableQuery(query)) return null;
+    return findTopics(topics, searchTopics(query));
+  }, [topics, searchTopics, query]);
 
   const openTopic = useCallback(
     (topicId: string) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
 import { LargePhoneNumber } from './LargePhoneNumber';
 
-function ConfirmSheet(): ReactNode {
+function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
   const { t } = useTranslation();
   const { dialPhone, closeSheet } = useStores().call;
   const emergencyNumber = useSettings((settings) => settings.emergencyNumber);
@@ -17,6 +17,7 @@ function ConfirmSheet(): ReactNode {
   const footer = (
     <>
       <Button
+        isDisabled={!isOpen}
         variant="danger"
         icon="call"
         label={t('actions.call')}
@@ -24,16 +25,22 @@ function ConfirmSheet(): ReactNode {
       />
       {!isCityNumber && (
         <Button
+          isDisabled={!isOpen}
           variant="outlined"
           label={t('call.callNumber', { phone: CITY_EMERGENCY_NUMBER })}
           onPress={() => dialPhone(CITY_EMERGENCY_NUMBER)}
         />
       )}
-      <Button variant="text" label={t('actions.cancel')} onPress={closeSheet} />
+      <Button
+        isDisabled={!isOpen}
+        variant="text"
+        label={t('actions.cancel')}
+        onPress={closeSheet}
+      />
     </>
   );
   return (
-    <Sheet title={t('call.confirmTitle')} footer={footer} onDismiss={closeSheet}>
+    <Sheet isOpen={isOpen} title={t('call.confirmTitle')} footer={footer} onDismiss={closeSheet}>
       <LargePhoneNumber phone={emergencyNumber} tone="danger" />
       <AppText isCentered>{t(isCityNumber ? 'call.cityMessage' : 'call.customMessage')}</AppText>
     </Sheet>
@@ -59,6 +66,13 @@ function ManualDialSheet({ phone }: { phone: string }): ReactNode {
 
 export function CallSheet(): ReactNode {
   const sheet = useStore(useStores().call, (state) => state.sheet);
-  if (sheet === null) return null;
-  return sheet.kind === 'confirm' ? <ConfirmSheet /> : <ManualDialSheet phone={sheet.phone} />;
+  const isConfirming = sheet?.kind === 'confirm';
+  // Mounting and measuring a sheet takes several frames, so it happens just after start-up.
+  const isPreloaded = useDeferredValue(true, false);
+  return (
+    <>
+      {(isPreloaded || isConfirming) && <ConfirmSheet isOpen={isConfirming} />}
+      {sheet?.kind === 'manual' && <ManualDialSheet phone={sheet.phone} />}
+    </>
+  );
 }

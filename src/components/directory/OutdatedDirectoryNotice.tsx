@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -12,7 +12,7 @@ import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 
 /** Renders nothing unless the last refresh failed. */
-export function OutdatedDirectoryNotice(): ReactNode {
+export const OutdatedDirectoryNotice = memo(function OutdatedDirectoryNotice(): ReactNode {
   const { t } = useTranslation('directory');
   const { directory: directoryStore, toast } = useStores();
   const { directory, refreshStatus, isOutdated } = useStore(directoryStore);
@@ -52,7 +52,7 @@ export function OutdatedDirectoryNotice(): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },

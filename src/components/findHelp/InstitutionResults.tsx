@@ -27,11 +27,12 @@ import { ResultsSummary } from './ResultsSummary';
 type Props = { institutions: Institution[]; initialFilter: InstitutionFilter };
 
 const RENDER_BATCH_SIZE = 4;
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 const NO_ENTRIES: InstitutionEntry[] = [];
 
-function getEntryKey(entry: InstitutionEntry): string {
-  return entry.institution.id;
+/** Cards hold no state, so keying by index lets a filter update them in place of remounting them. */
+function getEntryKey(_: InstitutionEntry, index: number): string {
+  return String(index);
 }
 
 /** Says what she can get without a journey. */

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -31,7 +31,11 @@ function OriginErrorNotice({ error }: { error: OriginError }): ReactNode {
 }
 
 /** Sets and shows the point that distances and routes start from. */
-export function OriginControl({ relation }: { relation: OriginRelation }): ReactNode {
+export const OriginControl = memo(function OriginControl({
+  relation,
+}: {
+  relation: OriginRelation;
+}): ReactNode {
   const { t } = useTranslation('findHelp');
   const { origin, originSource, isResolvingOrigin, originError } = useStore(useStores().geo);
   // Kept while an origin shows, so that she can correct a misread address.
@@ -45,4 +49,4 @@ export function OriginControl({ relation }: { relation: OriginRelation }): React
       {originError && <OriginErrorNotice error={originError} />}
     </>
   );
-}
+});

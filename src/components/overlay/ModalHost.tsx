@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { Layer } from './Layer';
@@ -31,17 +32,24 @@ export function ModalHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Renders `children` in the nearest `ModalHost`. Android's Back calls `onDismiss`. */
-export function Modal({
-  onDismiss,
-  children,
-}: PropsWithChildren<{ onDismiss(): void }>): ReactNode {
+type ModalProps = PropsWithChildren<{ isOpen?: boolean; onDismiss(): void }>;
+
+/** Renders `children` in the nearest `ModalHost`, off screen unless `isOpen`. */
+export function Modal({ isOpen = true, onDismiss, children }: ModalProps): ReactNode {
   const setModalCount = use(ModalCountContext);
-  useBackButton(onDismiss);
+  const { height } = useSafeAreaFrame();
+  useBackButton(onDismiss, isOpen);
   useEffect(() => {
+    if (!isOpen) return;
     Keyboard.dismiss();
     setModalCount?.((count) => count + 1);
     return () => setModalCount?.((count) => count - 1);
-  }, [setModalCount]);
-  return <Portal>{children}</Portal>;
+  }, [isOpen, setModalCount]);
+  return (
+    <Portal>
+      <Layer isCovered={!isOpen} style={{ transform: [{ translateY: isOpen ? 0 : height }] }}>
+        {children}
+      </Layer>
+    </Portal>
+  );
 }

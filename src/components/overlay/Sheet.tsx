@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,8 @@ type Props = PropsWithChildren<{
   title: string;
   /** Buttons that stay visible when the content has to scroll. */
   footer?: ReactNode;
+  /** False keeps the sheet measured off screen, so that it later shows in one frame. */
+  isOpen?: boolean;
   onDismiss(): void;
 }>;
 
@@ -22,17 +24,24 @@ function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-/** Open while it is rendered. It holds a button that closes it. */
-export function Sheet({ title, footer, onDismiss, children }: Props): ReactNode {
+/** Its children or its footer hold a button that closes it. */
+export function Sheet({ title, footer, isOpen, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - sizes.header - HANDLE_AREA_HEIGHT;
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  function handleSwipeDown(): void {
+    setSwipeCount(swipeCount + 1);
+    onDismiss();
+  }
+
   return (
-    <Modal onDismiss={onDismiss}>
+    <Modal isOpen={isOpen} onDismiss={onDismiss}>
       <Backdrop onPress={onDismiss} />
       <BottomSheet
-        // An open sheet keeps its old position when the window is resized, as in split screen.
-        key={maxHeight}
+        // A remount restores the open position after a swipe or a resize, as in split screen.
+        key={`${maxHeight}:${swipeCount}`}
         // By default the sheet and its background are single elements labelled in English.
         accessible={false}
         accessibilityRole={null}
@@ -44,7 +53,7 @@ export function Sheet({ title, footer, onDismiss, children }: Props): ReactNode 
         enableContentPanningGesture={false}
         enablePanDownToClose
         enableOverDrag={false}
-        onClose={onDismiss}
+        onClose={handleSwipeDown}
         style={styles.sheet}
       >
         <BottomSheetView>

@@ -6,7 +6,7 @@ import { createTopicSearch, type TopicSearch } from '../../domain/topicSearch';
 import { useDirectory } from '../../hooks/useDirectory';
 import { useLanguage } from '../../hooks/useLanguage';
 
-const INDEXING_INTERVAL_MS = 60;
+const INDEXING_INTERVAL_MS = 20;
 
 /** Returns the topics in display order and in the current language, or null while they load. */
 export function useTopics(): RightsTopic[] | null {
