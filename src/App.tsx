@@ -21,7 +21,6 @@ function ThemedApp(): ReactNode {
   const { SafeAreaProvider, hideSplashScreen } = useServices();
   const language = useLanguage();
   const [i18n] = useState(() => createI18n(language));
-  useAppStartup(i18n);
 
   const isDarkMode = useColorScheme() === 'dark';
   const reducesMotion = useReducedMotion();
@@ -32,6 +31,7 @@ function ThemedApp(): ReactNode {
 
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...iconFontAssets });
   const canRender = areFontsLoaded || fontError !== null;
+  useAppStartup(i18n, canRender);
   useEffect(() => {
     if (canRender) hideSplashScreen();
   }, [canRender, hideSplashScreen]);

@@ -3,12 +3,13 @@ import { memo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { CallSheet } from './components/call/CallSheet';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { AppSwitcherCover, QuickExitCover } from './components/overlay/BlankCover';
+import { OpaqueCover, QuickExitCover } from './components/overlay/BlankCover';
 import { Layer } from './components/overlay/Layer';
 import { ModalHost } from './components/overlay/ModalHost';
 import { QuickExitButton } from './components/overlay/QuickExitButton';
 import { Toast } from './components/overlay/Toast';
 import { useSession, useSettings } from './hooks/useAppContext';
+import { usePreviousFrameValue } from './hooks/usePreviousFrameValue';
 import { StackNavigator } from './navigation/StackNavigator';
 import { LockScreen } from './screens/LockScreen';
 import { OnboardingScreen } from './screens/OnboardingScreen';
@@ -39,6 +40,8 @@ export function AppLayers(): ReactNode {
   const onboardingDone = useSettings((settings) => settings.onboardingDone);
   const isDarkMode = useIsDarkMode();
   const isActive = lifecycleState === 'active';
+  // Quick Exit draws a cover first, because unmounting the screens takes longer than a frame.
+  const isUnmounted = (usePreviousFrameValue(isExited) || !isActive) && isExited;
   const isOnboarding = storageStatus === 'ready' && !onboardingDone;
   const hasGradientHeader = !isExited && (isLocked || isOnboarding || storageStatus === 'loading');
 
@@ -46,7 +49,7 @@ export function AppLayers(): ReactNode {
     <>
       <StatusBar style={hasGradientHeader || isDarkMode ? 'light' : 'dark'} />
       {/* Unmounting the screens discards the navigation stack and everything unsaved. */}
-      {isExited ? (
+      {isUnmounted ? (
         <QuickExitCover />
       ) : (
         <Layer isCovered={!isActive}>
@@ -69,7 +72,7 @@ export function AppLayers(): ReactNode {
           <QuickExitButton isOnGradient={hasGradientHeader} />
         </Layer>
       )}
-      {!isActive && !isExited && <AppSwitcherCover />}
+      {!isUnmounted && (isExited || !isActive) && <OpaqueCover />}
     </>
   );
 }

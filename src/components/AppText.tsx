@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typography, useColors, type ColorName, type TextVariant } from '../theme';
+import { typography, useTextColorStyles, type ColorName, type TextVariant } from '../theme';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 
@@ -10,23 +10,17 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   caption: 'textMuted',
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
-  color,
+  color = DEFAULT_COLORS[variant] ?? 'text',
   isCentered,
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors();
+  const colorStyle = useTextColorStyles()[color];
   return (
-    <Text
-      {...props}
-      style={[
-        typography[variant],
-        { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'text'] },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
-    />
+    <Text {...props} style={[styles[variant], colorStyle, isCentered && styles.centered, style]} />
   );
-}
+});
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { sizes, spacing, useColors, type ColorName } from '../theme';
+import { makeStyles, sizes, spacing, useColors, useFillStyles, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type VariantColors = { content: ColorName; fill?: ColorName; border?: ColorName };
+type VariantColors = { content: ColorName; fill?: ColorName; hasBorder?: boolean };
 
 const VARIANTS = {
   primary: { content: 'onPrimary', fill: 'primary' },
-  outlined: { content: 'primary', fill: 'surface', border: 'primary' },
+  outlined: { content: 'primary', fill: 'surface', hasBorder: true },
   tonal: { content: 'primary', fill: 'primaryContainer' },
   text: { content: 'primary' },
   danger: { content: 'onBrand', fill: 'emergency' },
@@ -46,8 +46,12 @@ export function Button({
   accessibilityHint,
   style,
 }: ButtonProps): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
-  const { content, fill, border }: VariantColors = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  const fillStyles = useFillStyles();
+  const { content, fill, hasBorder }: VariantColors = isDisabled
+    ? DISABLED_COLORS
+    : VARIANTS[variant];
   return (
     <Touchable
       onPress={() => onPress()}
@@ -56,12 +60,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       accessibilityHint={accessibilityHint}
-      style={[
-        styles.button,
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 1.5, borderColor: colors[border] },
-        style,
-      ]}
+      style={[styles.button, fill && fillStyles[fill], hasBorder && styles.border, style]}
     >
       {isBusy && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
@@ -72,7 +71,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   button: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -83,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: sizes.button / 2,
   },
+  border: { borderWidth: 1.5, borderColor: colors.primary },
   label: { flexShrink: 1 },
-});
+}));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radii, sizes, spacing, toneColors, useColors, type Tone } from '../theme';
+import { radii, sizes, spacing, toneColors, useFillStyles, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -36,7 +36,7 @@ export function Notice({
   const { foreground, container } = toneColors[tone];
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <View style={[styles.notice, { backgroundColor: useColors()[container] }]}>
+    <View style={[styles.notice, useFillStyles()[container]]}>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.text}>
         {title && (

@@ -1,7 +1,7 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, toneColors, useColors, type Tone } from '../theme';
+import { radii, spacing, toneColors, useFillStyles, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -10,7 +10,7 @@ type Props = { label: string; tone?: Tone; icon?: IconName };
 export const Tag = memo(function Tag({ label, tone = 'primary', icon }: Props): ReactNode {
   const { foreground, container } = toneColors[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: useColors()[container] }]}>
+    <View style={[styles.tag, useFillStyles()[container]]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       <AppText variant="tag" color={foreground} style={styles.label}>
         {label}

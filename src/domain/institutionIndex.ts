@@ -13,10 +13,9 @@ export type InstitutionEntry = {
   distanceM: number | null;
 };
 
-export type InstitutionIndex = {
+export type InstitutionIndex = InstitutionSearch & {
   /** By name, with the entries that have no coordinates last. */
   entries: InstitutionEntry[];
-  findMatches: InstitutionSearch;
 };
 
 const indexCache = new WeakMap<Institution[], InstitutionIndex>();
@@ -43,7 +42,7 @@ function buildIndex(institutions: Institution[]): InstitutionIndex {
         Number(first.coordinates === null) - Number(second.coordinates === null) ||
         collator.compare(first.institution.name, second.institution.name),
     );
-  return { entries, findMatches: createInstitutionSearch(institutions) };
+  return { entries, ...createInstitutionSearch(institutions) };
 }
 
 /** Builds the index once per directory, because `Intl.Collator` is slow on Hermes. */

@@ -21,8 +21,12 @@ const CATEGORY_ALIASES = new Map<string | null, string>([
 /** Maps each matching institution's id to `name`, or to `locality` when only that matched. */
 export type SearchMatches = Map<string, 'name' | 'locality'>;
 
-/** Returns null when `query` has no searchable term. */
-export type InstitutionSearch = (query: string) => SearchMatches | null;
+export type InstitutionSearch = {
+  /** Returns null when `query` has no searchable term. */
+  findMatches(query: string): SearchMatches | null;
+  /** Builds ahead of time what the first query would otherwise build. */
+  prepareSearch(): void;
+};
 
 type SearchDocument = { id: string; name: string; nameAndLocality: string };
 
@@ -55,7 +59,6 @@ function hasWordPrefix(wordText: string, prefixes: string[]): boolean {
   return prefixes.some((prefix) => wordText.includes(` ${prefix}`));
 }
 
-/** Prepares its data on the first query that needs it, so opening the list does not wait. */
 export function createInstitutionSearch(institutions: Institution[]): InstitutionSearch {
   let documents: SearchDocument[] | undefined;
   let vocabulary: MiniSearch | undefined;
@@ -65,13 +68,22 @@ export function createInstitutionSearch(institutions: Institution[]): Institutio
     return documents;
   }
 
-  function getSpellings(term: string): string[] {
-    if (term.length < MIN_FUZZY_TERM_LENGTH) return [term];
+  function getVocabulary(): MiniSearch {
     vocabulary ??= buildVocabulary(getDocuments());
-    return [term, ...vocabulary.search(term, { fuzzy: MAX_EDIT_DISTANCE }).map(({ id }) => id)];
+    return vocabulary;
   }
 
-  return (query) => {
+  function getSpellings(term: string): string[] {
+    if (term.length < MIN_FUZZY_TERM_LENGTH) return [term];
+    return [
+      term,
+      ...getVocabulary()
+        .search(term, { fuzzy: MAX_EDIT_DISTANCE })
+        .map(({ id }) => id),
+    ];
+  }
+
+  function findMatches(query: string): SearchMatches | null {
     const terms = toWordText(query)
       .split(' ')
       .filter((term) => term !== '' && !STOP_WORDS.has(term));
@@ -84,5 +96,7 @@ export function createInstitutionSearch(institutions: Institution[]): Institutio
       matches.set(id, matchesName ? 'name' : 'locality');
     }
     return matches;
-  };
+  }
+
+  return { findMatches, prepareSearch: getVocabulary };
 }

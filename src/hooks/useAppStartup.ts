@@ -1,17 +1,15 @@
 import type { i18n } from 'i18next';
 import { useEffect, useLayoutEffect } from 'react';
 
-import { useServices, useSession, useStores } from './useAppContext';
+import { useServices, useSettings, useStores } from './useAppContext';
 import { useLanguage } from './useLanguage';
-
-/** Lets the first screen, with its call button, draw before the directory is parsed. */
-const DIRECTORY_LOAD_DELAY_MS = 100;
+import { usePreviousFrameValue } from './usePreviousFrameValue';
 
 /** Connects the stores to the device and starts loading. */
-export function useAppStartup(i18n: i18n): void {
+export function useAppStartup(i18n: i18n, canRender: boolean): void {
   const { lifecycle, network, screenProtection } = useServices();
-  const { session, directory, loadRecords } = useStores();
-  const isStorageReady = useSession((state) => state.storageStatus === 'ready');
+  const { session, loadRecords, loadDeferredData } = useStores();
+  const onboardingDone = useSettings((settings) => settings.onboardingDone);
   const language = useLanguage();
 
   useLayoutEffect(() => {
@@ -36,9 +34,9 @@ export function useAppStartup(i18n: i18n): void {
 
   useEffect(() => void loadRecords(), [loadRecords]);
 
+  // Home or the lock draws before anything large is parsed, and first run makes no request.
+  const isFirstScreenDrawn = usePreviousFrameValue(canRender && onboardingDone) && onboardingDone;
   useEffect(() => {
-    if (!isStorageReady) return;
-    const timer = setTimeout(() => void directory.loadDirectory(), DIRECTORY_LOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [directory, isStorageReady]);
+    if (isFirstScreenDrawn) void loadDeferredData();
+  }, [isFirstScreenDrawn, loadDeferredData]);
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Institution } from '../domain/directory';
 import {
@@ -11,13 +11,21 @@ import { getInstitutionIndex, sortByDistance } from '../domain/institutionIndex'
 import type { OpeningCalendar } from '../domain/openingHours';
 import { useOrigin } from './useOrigin';
 
+/** Lets the list draw first, and is shorter than opening the search field and typing. */
+const SEARCH_PREPARATION_DELAY_MS = 500;
+
 export function useInstitutionResults(
   institutions: Institution[],
   filter: InstitutionFilter,
   calendar: OpeningCalendar,
 ): OpenEntries {
   const origin = useOrigin();
-  const { entries, findMatches } = getInstitutionIndex(institutions);
+  const { entries, findMatches, prepareSearch } = getInstitutionIndex(institutions);
+  useEffect(() => {
+    const timer = setTimeout(prepareSearch, SEARCH_PREPARATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [prepareSearch]);
+
   const sortedEntries = useMemo(
     () => (origin ? sortByDistance(entries, origin) : entries),
     [entries, origin],

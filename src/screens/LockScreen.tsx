@@ -24,11 +24,6 @@ export function LockScreen(): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(lifecycle.moveToBackground);
 
-  function unlockApp(): void {
-    // A Quick Exit during the verification keeps the app locked.
-    if (!session.getState().isExited) session.unlock();
-  }
-
   if (isAlertOpen) return <LockScreenAlert onClose={() => setIsAlertOpen(false)} />;
 
   const forgottenPinAction = {
@@ -39,7 +34,7 @@ export function LockScreen(): ReactNode {
     <>
       <PinVerification
         title={t('title')}
-        onVerified={unlockApp}
+        onVerified={session.unlock}
         headerControls={isCompact && <GradientHeaderButton {...forgottenPinAction} />}
         belowKeypad={!isCompact && <Button variant="text" {...forgottenPinAction} />}
         footer={<LockActions onOpenAlert={() => setIsAlertOpen(true)} />}

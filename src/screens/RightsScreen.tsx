@@ -48,7 +48,11 @@ export function RightsScreen(): ReactNode {
         />
       </View>
       {topics === null && <LoadingIndicator />}
-      {topics && !results && <TopicList topics={topics} onOpenTopic={openTopic} />}
+      {topics && (
+        <View style={results ? styles.hidden : styles.list}>
+          <TopicList topics={topics} onOpenTopic={openTopic} />
+        </View>
+      )}
       {results && (
         <TopicSearchResults
           results={results}
@@ -62,4 +66,6 @@ export function RightsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  list: { flex: 1 },
+  hidden: { display: 'none' },
 });

@@ -27,12 +27,14 @@ export type Stores = {
   session: SessionStore;
   call: CallStore;
   toast: ToastStore;
-  /** Opens the storage and loads every record. Also retries after `unreadable`. */
+  /** Opens the storage and loads what Home needs. Also retries after `unreadable`. */
   loadRecords(): Promise<void>;
+  /** Loads the other records and the directory. */
+  loadDeferredData(): Promise<void>;
   /** Resolves to whether the deletion finished. */
   deleteAllData(): Promise<boolean>;
-  /** Drops everything unsaved, locks if a PIN is set and shows the blank screen. */
-  startQuickExit(): void;
+  /** Drops what the stores hold for the screens that a Quick Exit has closed. */
+  clearTransientState(): void;
 };
 
 function resetStore<State>(store: StoreApi<State>): void {
@@ -69,8 +71,13 @@ export function createStores(services: Services): Stores {
   async function loadRecords(): Promise<void> {
     const storageStatus = await openStorage();
     session.setState({ storageStatus, isLocked: hasPin(settings.getState().data) });
-    if (storageStatus !== 'ready') return;
-    await Promise.all(Object.values(deferredRecords).map((store) => store.load()));
+  }
+
+  async function loadDeferredData(): Promise<void> {
+    await Promise.all([
+      directory.loadDirectory(),
+      ...Object.values(deferredRecords).map((store) => store.load()),
+    ]);
   }
 
   async function deleteAllData(): Promise<boolean> {
@@ -87,9 +94,7 @@ export function createStores(services: Services): Stores {
     return isDeleted;
   }
 
-  function startQuickExit(): void {
-    session.setState({ isExited: true });
-    session.lockIfPinSet();
+  function clearTransientState(): void {
     call.closeSheet();
     toast.hideToast();
     geo.clearGeoData();
@@ -105,7 +110,8 @@ export function createStores(services: Services): Stores {
     call,
     toast,
     loadRecords,
+    loadDeferredData,
     deleteAllData,
-    startQuickExit,
+    clearTransientState,
   };
 }

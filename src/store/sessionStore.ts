@@ -17,8 +17,9 @@ export type SessionState = {
 
 export type SessionStore = StoreApi<SessionState> & {
   setLifecycleState(lifecycleState: LifecycleState): void;
-  lockIfPinSet(): void;
   unlock(): void;
+  startQuickExit(): void;
+  /** Leads to the lock if a PIN is set. */
   endQuickExit(): void;
 };
 
@@ -41,6 +42,8 @@ export function createSessionStore(
   }
 
   function endQuickExit(): void {
+    if (!store.getState().isExited) return;
+    lockIfPinSet();
     store.setState({ isExited: false });
   }
 
@@ -57,7 +60,7 @@ export function createSessionStore(
   return {
     ...store,
     setLifecycleState,
-    lockIfPinSet,
+    startQuickExit: () => store.setState({ isExited: true }),
     endQuickExit,
     unlock: () => store.setState({ isLocked: false }),
   };

@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './colorStyles';
 export * from './makeStyles';
 export * from './metrics';
 export * from './typography';

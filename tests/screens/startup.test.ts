@@ -89,7 +89,7 @@ describe('privacy', () => {
 
     await setDeviceState({ lifecycleState });
 
-    expect(screen.getByTestId('app-switcher-cover')).toBeOnTheScreen();
+    expect(screen.getByTestId('opaque-cover')).toBeOnTheScreen();
     expect(screen.queryAllByText(/./)).toHaveLength(0);
   });
 

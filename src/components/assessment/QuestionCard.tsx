@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isSingleEventQuestion, type Question, type QuestionSubject } from '../../domain/questions';
@@ -18,7 +18,8 @@ import { HelplineText } from './HelplineText';
 
 /** Below this height, the longest question needs smaller type to fit above its options. */
 const MIN_HEIGHT_FOR_FULL_CARD = 660;
-const ENTERING_ANIMATION = FadeIn.duration(160);
+const FADE_START_OPACITY = 0.3;
+const FADE_CONFIG = { duration: 160 };
 
 const SUBJECT_ICONS: Record<QuestionSubject, IconName> = {
   treatment: 'chatbubble-ellipses-outline',
@@ -40,8 +41,14 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
   const text = t(`questions:${question.id}.text`);
   useAnnouncement(text);
 
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(FADE_START_OPACITY);
+    opacity.set(withTiming(1, FADE_CONFIG));
+  }, [opacity, question.id]);
+
   return (
-    <Animated.View entering={ENTERING_ANIMATION}>
+    <Animated.View style={{ opacity }}>
       <Card style={isCompact ? styles.compactCard : styles.card}>
         {!isCompact && (
           <Tag icon={SUBJECT_ICONS[question.subject]} label={t(`subjects.${question.subject}`)} />

@@ -82,7 +82,7 @@ export function QuestionStep({
         questionCount={questionCount}
         onSaveDraft={onSaveDraft}
       />
-      <QuestionCard key={question.id} question={question} />
+      <QuestionCard question={question} />
       {!isCompact && options}
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
 import { useSettings, useStores } from '../../hooks/useAppContext';
+import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
@@ -68,7 +69,7 @@ export function CallSheet(): ReactNode {
   const sheet = useStore(useStores().call, (state) => state.sheet);
   const isConfirming = sheet?.kind === 'confirm';
   // Mounting and measuring a sheet takes several frames, so it happens just after start-up.
-  const isPreloaded = useDeferredValue(true, false);
+  const isPreloaded = usePreviousFrameValue(true, false);
   return (
     <>
       {(isPreloaded || isConfirming) && <ConfirmSheet isOpen={isConfirming} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, toneColors, useColors, type Tone } from '../../theme';
+import { radii, spacing, toneColors, useFillStyles, type Tone } from '../../theme';
 import { AppText } from '../AppText';
 
 const MAX_SHORT_NUMBER_LENGTH = 6;
@@ -10,7 +10,7 @@ export function LargePhoneNumber({ phone, tone }: { phone: string; tone: Tone })
   const { foreground, container } = toneColors[tone];
   const variant = phone.length > MAX_SHORT_NUMBER_LENGTH ? 'displaySmall' : 'display';
   return (
-    <View style={[styles.container, { backgroundColor: useColors()[container] }]}>
+    <View style={[styles.container, useFillStyles()[container]]}>
       <AppText variant={variant} color={foreground} isCentered>
         {phone}
       </AppText>

@@ -1,36 +1,62 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HELP_GROUPS, toggleGroup, type InstitutionFilter } from '../../domain/institutionFilter';
+import {
+  HELP_GROUPS,
+  toggleGroup,
+  type HelpGroup,
+  type InstitutionFilter,
+} from '../../domain/institutionFilter';
 import { Chip, ChipScroller } from '../Chip';
 
-type Props = { filter: InstitutionFilter; onChange(filter: InstitutionFilter): void };
+export type FilterSetter = Dispatch<SetStateAction<InstitutionFilter>>;
 
-export function FilterChips({ filter, onChange }: Props): ReactNode {
-  const { t } = useTranslation(['findHelp', 'common']);
+type GroupChipProps = { group: HelpGroup; isSelected: boolean; onChange: FilterSetter };
+
+const GroupChip = memo(function GroupChip({
+  group,
+  isSelected,
+  onChange,
+}: GroupChipProps): ReactNode {
+  const { t } = useTranslation('findHelp');
+  return (
+    <Chip
+      label={t(`groups.${group}`)}
+      isSelected={isSelected}
+      onPress={() => onChange((filter) => toggleGroup(filter, group))}
+    />
+  );
+});
+
+type Props = Pick<InstitutionFilter, 'groups' | 'protectionScope'> & { onChange: FilterSetter };
+
+export const FilterChips = memo(function FilterChips({
+  groups,
+  protectionScope,
+  onChange,
+}: Props): ReactNode {
+  const { t } = useTranslation();
   // A link's groups come first, so that its selection shows without scrolling.
-  const [orderedGroups] = useState(() => [...new Set([...filter.groups, ...HELP_GROUPS])]);
-  const scopeLabel =
-    filter.protectionScope && t(`common:helpLinks.${filter.protectionScope}.title`);
+  const [orderedGroups] = useState(() => [...new Set([...groups, ...HELP_GROUPS])]);
 
   return (
     <ChipScroller>
-      {scopeLabel && (
+      {protectionScope && (
         <Chip
           isSelected
-          label={scopeLabel}
+          label={t(`helpLinks.${protectionScope}.title`)}
           trailingIcon="close"
-          onPress={() => onChange({ ...filter, protectionScope: null })}
+          onPress={() => onChange((filter) => ({ ...filter, protectionScope: null }))}
         />
       )}
       {orderedGroups.map((group) => (
-        <Chip
+        <GroupChip
           key={group}
-          label={t(`groups.${group}`)}
-          isSelected={filter.groups.includes(group)}
-          onPress={() => onChange(toggleGroup(filter, group))}
+          group={group}
+          isSelected={groups.includes(group)}
+          onChange={onChange}
         />
       ))}
     </ChipScroller>
   );
-}
+});

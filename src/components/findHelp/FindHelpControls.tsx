@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
 import { SegmentedControl } from '../SegmentedControl';
-import { FilterChips } from './FilterChips';
+import { FilterChips, type FilterSetter } from './FilterChips';
 import { OriginControl } from './OriginControl';
 
 export type ResultsView = 'list' | 'map';
@@ -17,11 +17,31 @@ type Props = {
   view: ResultsView;
   filter: InstitutionFilter;
   onChangeView(view: ResultsView): void;
-  onChangeFilter(filter: InstitutionFilter): void;
+  onChangeFilter: FilterSetter;
 };
 
 /** On a shorter screen, the origin control would leave too little room for the map. */
 const MIN_HEIGHT_FOR_MAP_ORIGIN = 700;
+
+const ViewToggle = memo(function ViewToggle({
+  view,
+  onChangeView,
+}: Pick<Props, 'view' | 'onChangeView'>): ReactNode {
+  const { t } = useTranslation('findHelp');
+  return (
+    <View style={styles.viewToggle}>
+      <SegmentedControl
+        label={t('views.label')}
+        options={[
+          { value: 'list', label: t('views.list'), icon: 'list' },
+          { value: 'map', label: t('views.map'), icon: 'map-outline' },
+        ]}
+        value={view}
+        onChange={onChangeView}
+      />
+    </View>
+  );
+});
 
 export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }: Props): ReactNode {
   const { t } = useTranslation('findHelp');
@@ -37,17 +57,7 @@ export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }:
   return (
     <>
       <View style={styles.toolbar}>
-        <View style={styles.viewToggle}>
-          <SegmentedControl
-            label={t('views.label')}
-            options={[
-              { value: 'list', label: t('views.list'), icon: 'list' },
-              { value: 'map', label: t('views.map'), icon: 'map-outline' },
-            ]}
-            value={view}
-            onChange={onChangeView}
-          />
-        </View>
+        <ViewToggle view={view} onChangeView={onChangeView} />
         <IconButton
           icon={isSearching ? 'close' : 'search-outline'}
           label={t(isSearching ? 'search.close' : 'search.label')}
@@ -64,7 +74,11 @@ export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }:
         />
       )}
       {showsOrigin && <OriginControl relation="near" />}
-      <FilterChips filter={filter} onChange={onChangeFilter} />
+      <FilterChips
+        groups={filter.groups}
+        protectionScope={filter.protectionScope}
+        onChange={onChangeFilter}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -44,7 +44,7 @@ function Banner({ icon, title, description, accessibilityHint, onPress }: Banner
   );
 }
 
-export function HelplinesLink(): ReactNode {
+export const HelplinesLink = memo(function HelplinesLink(): ReactNode {
   const { t } = useTranslation(['findHelp', 'common']);
   const navigation = useNavigation();
   return (
@@ -55,7 +55,7 @@ export function HelplinesLink(): ReactNode {
       onPress={() => navigation.navigate('Helplines')}
     />
   );
-}
+});
 
 type Props = { helplineId: SuggestedHelplineId | null };
 

@@ -8,6 +8,7 @@ import type { InstitutionEntry } from '../../domain/institutionIndex';
 import { getFilterHelplineId } from '../../domain/suggestedHelpline';
 import { useServices, useSession } from '../../hooks/useAppContext';
 import { useInstitutionResults } from '../../hooks/useInstitutionResults';
+import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
 import { useOpeningCalendar } from '../../hooks/useOpeningCalendar';
 import { useDeviceOriginRefresh } from '../../hooks/useOrigin';
 import { spacing } from '../../theme';
@@ -50,7 +51,9 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
   const { mapViews } = useServices();
   const isConnected = useSession((session) => session.isConnected);
   const calendar = useOpeningCalendar();
-  const [filter, setFilter] = useState(initialFilter);
+  const [selectedFilter, setFilter] = useState(initialFilter);
+  // The controls respond in the first frame, and the results follow in the next.
+  const filter = usePreviousFrameValue(selectedFilter);
   const [requestedView, setRequestedView] = useState<ResultsView>('list');
   const { entries, unknownHoursCount } = useInstitutionResults(institutions, filter, calendar);
   const isMapRequested = requestedView === 'map';
@@ -66,8 +69,8 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
     <Chip
       icon="time-outline"
       label={t('opening.open')}
-      isSelected={filter.isOpenNow}
-      onPress={() => setFilter({ ...filter, isOpenNow: !filter.isOpenNow })}
+      isSelected={selectedFilter.isOpenNow}
+      onPress={() => setFilter({ ...selectedFilter, isOpenNow: !selectedFilter.isOpenNow })}
     />
   );
 
@@ -75,7 +78,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
     <View style={styles.stack}>
       <FindHelpControls
         view={showsMap ? 'map' : 'list'}
-        filter={filter}
+        filter={selectedFilter}
         onChangeView={setRequestedView}
         onChangeFilter={setFilter}
       />

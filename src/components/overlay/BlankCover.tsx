@@ -5,23 +5,24 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useServices, useStores } from '../../hooks/useAppContext';
 import { makeStyles } from '../../theme';
 
-/** Covers the app while it is not active, so that the app switcher shows nothing. */
-export function AppSwitcherCover(): ReactNode {
-  return <View testID="app-switcher-cover" style={useStyles().cover} />;
+/** Hides the mounted screens from the app switcher, and in the first frame of a Quick Exit. */
+export function OpaqueCover(): ReactNode {
+  return <View testID="opaque-cover" style={useStyles().cover} />;
 }
 
 /** The blank screen after a Quick Exit. */
 export function QuickExitCover(): ReactNode {
   const { t } = useTranslation();
   const { lifecycle } = useServices();
-  const { session } = useStores();
+  const { session, clearTransientState } = useStores();
 
   useEffect(() => {
     Keyboard.dismiss();
+    clearTransientState();
     // The next frame is blank; only then does the app leave the foreground.
     const frameId = requestAnimationFrame(() => lifecycle.moveToBackground());
     return () => cancelAnimationFrame(frameId);
-  }, [lifecycle]);
+  }, [clearTransientState, lifecycle]);
 
   return (
     <Pressable

@@ -10,7 +10,7 @@ import { Touchable } from '../Touchable';
 
 export function QuickExitButton({ isOnGradient }: { isOnGradient: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { startQuickExit } = useStores();
+  const { startQuickExit } = useStores().session;
   const styles = useStyles();
   const top = useSafeAreaInsets().top + (sizes.header - sizes.touchTarget) / 2;
   const color = isOnGradient ? 'primaryDark' : 'surface';

@@ -12,12 +12,13 @@ type GroupProps = { topics: RightsTopic[]; onOpenTopic(topicId: string): void };
 
 export const TopicRow = memo(function TopicRow({ topic, onOpenTopic }: RowProps): ReactNode {
   const { t } = useTranslation('rights');
-  const readingTime = t('topic.readingTime', { minutes: getReadingTimeMin(topic.body) });
   return (
     <ListRow
       icon={getTopicIcon(topic)}
       title={topic.title}
-      description={topic.subtitle ?? readingTime}
+      description={
+        topic.subtitle ?? t('topic.readingTime', { minutes: getReadingTimeMin(topic.body) })
+      }
       onPress={() => onOpenTopic(topic.id)}
     />
   );
