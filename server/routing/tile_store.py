@@ -4,6 +4,7 @@ Each import writes a new build directory. `manifest.json` names the build in ser
 replaced atomically, so a reader sees one complete build or none.
 """
 
+import functools
 import json
 import shutil
 import uuid
@@ -24,11 +25,11 @@ class TileBuild:
     # The last date with a timetable; None when the build has streets only.
     transit_expires_on: date | None
 
-    @property
+    @functools.cached_property
     def archive_path(self) -> Path:
         return self.directory / "tiles.tar"
 
-    @property
+    @functools.cached_property
     def transit_labels_path(self) -> Path:
         return self.directory / "transit-labels.json"
 
@@ -43,15 +44,21 @@ def get_tiles_directory() -> Path:
 def get_published_build() -> TileBuild | None:
     tiles_directory = get_tiles_directory()
     try:
-        manifest = json.loads((tiles_directory / MANIFEST_FILE_NAME).read_bytes())
+        manifest_bytes = (tiles_directory / MANIFEST_FILE_NAME).read_bytes()
     except FileNotFoundError:
         return None
+    build = _parse_manifest(tiles_directory, manifest_bytes)
+    return build if build.archive_path.is_file() else None
+
+
+@functools.lru_cache(maxsize=1)
+def _parse_manifest(tiles_directory: Path, manifest_bytes: bytes) -> TileBuild:
+    manifest = json.loads(manifest_bytes)
     expires_on = manifest["transitExpiresOn"]
-    build = TileBuild(
+    return TileBuild(
         directory=tiles_directory / manifest["buildDirectory"],
         transit_expires_on=date.fromisoformat(expires_on) if expires_on else None,
     )
-    return build if build.archive_path.is_file() else None
 
 
 def create_build(transit_expires_on: date | None) -> TileBuild:

@@ -6,10 +6,13 @@ from config.errors import ErrorSerializer
 from config.query import validate_query
 from config.views import PrivateQueryView
 from routing.planner import compute_route
+from routing.renderers import RouteRenderer
 from routing.serializers import RouteQuerySerializer, RouteSerializer
 
 
 class RouteView(PrivateQueryView):
+    renderer_classes = (RouteRenderer,)
+
     @extend_schema(
         operation_id="getRoute",
         parameters=[RouteQuerySerializer],
