@@ -35,7 +35,8 @@ export function useAppStartup(i18n: i18n, canRender: boolean): void {
   useEffect(() => void loadRecords(), [loadRecords]);
 
   // Home or the lock draws before anything large is parsed, and first run makes no request.
-  const isFirstScreenDrawn = usePreviousFrameValue(canRender && onboardingDone) && onboardingDone;
+  const isFirstScreenMounted = usePreviousFrameValue(canRender && onboardingDone);
+  const isFirstScreenDrawn = usePreviousFrameValue(isFirstScreenMounted) && onboardingDone;
   useEffect(() => {
     if (isFirstScreenDrawn) void loadDeferredData();
   }, [isFirstScreenDrawn, loadDeferredData]);

@@ -11,6 +11,7 @@ import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { findTopics } from '../domain/rightsTopic';
 import { isSearchableQuery } from '../domain/topicSearch';
+import { usePreviousFrameValue } from '../hooks/usePreviousFrameValue';
 import { spacing } from '../theme';
 
 export function RightsScreen(): ReactNode {
@@ -24,10 +25,12 @@ export function RightsScreen(): ReactNode {
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Rights');
   if (!isSelectedTab && query !== '') setQuery('');
 
+  // The field shows each keystroke in the first frame, and the results follow in the next.
+  const appliedQuery = usePreviousFrameValue(query);
   const results = useMemo(() => {
-    if (topics === null || !isSearchableQuery(query)) return null;
-    return findTopics(topics, searchTopics(query));
-  }, [topics, searchTopics, query]);
+    if (topics === null || !isSearchableQuery(appliedQuery)) return null;
+    return findTopics(topics, searchTopics(appliedQuery));
+  }, [topics, searchTopics, appliedQuery]);
 
   const openTopic = useCallback(
     (topicId: string) => {

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 
 import type { RightsTopic } from '../../domain/directory';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { Footnote } from '../Footnote';
@@ -14,15 +13,9 @@ import { TopicGroup } from './TopicRow';
 
 type Props = { results: RightsTopic[]; onOpenTopic(topicId: string): void; onClear(): void };
 
-/** The results that fit above the keyboard. */
-const FIRST_FRAME_RESULT_COUNT = 2;
-
 export function TopicSearchResults({ results, onOpenTopic, onClear }: Props): ReactNode {
   const { t } = useTranslation('rights', { keyPrefix: 'search' });
-  const isFirstFrame = usePreviousFrameValue(results, []) !== results;
-  const [bestTopic, ...otherTopics] = isFirstFrame
-    ? results.slice(0, FIRST_FRAME_RESULT_COUNT)
-    : results;
+  const [bestTopic, ...otherTopics] = results;
   const title = bestTopic ? t('resultCount', { count: results.length }) : t('noMatchTitle');
   useAnnouncement(title);
 
