@@ -22,7 +22,7 @@ const webServer = [
     timeout: 300_000,
   },
   {
-    command: `npm run -s export:preview && npm run -s expo:offline -- serve dev --port ${PREVIEW_PORT}`,
+    command: `npm run -s export:preview && npm run -s expo:offline -- serve dev/dist --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
     timeout: 1_200_000,
   },
@@ -30,7 +30,7 @@ const webServer = [
 
 export default defineConfig<ProjectOptions>({
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
