@@ -5,7 +5,7 @@ import type { components } from './schema';
 type AcceptedInput<Body extends DirectoryInput> = Body;
 
 /** Fails to compile when the server may send a directory that `directorySchema` does not accept. */
-export type ServerDirectory = AcceptedInput<components['schemas']['Directory']>;
+export type DirectoryCompatibilityCheck = AcceptedInput<components['schemas']['Directory']>;
 
 export type DirectoryResponse =
   | { status: 'downloaded'; directory: Directory; etag: string | null }

@@ -1,7 +1,7 @@
 import type { i18n } from 'i18next';
 import { useEffect, useLayoutEffect } from 'react';
 
-import { useServices, useSettings, useStores } from './useAppContext';
+import { useServices, useSession, useSettings, useStores } from './useAppContext';
 import { useLanguage } from './useLanguage';
 import { usePreviousFrameValue } from './usePreviousFrameValue';
 
@@ -10,6 +10,7 @@ export function useAppStartup(i18n: i18n, canRender: boolean): void {
   const { lifecycle, network, screenProtection } = useServices();
   const { session, loadRecords, loadDeferredData } = useStores();
   const onboardingDone = useSettings((settings) => settings.onboardingDone);
+  const isHomeReady = useSession((state) => state.storageStatus === 'ready') && onboardingDone;
   const language = useLanguage();
 
   useLayoutEffect(() => {
@@ -35,8 +36,8 @@ export function useAppStartup(i18n: i18n, canRender: boolean): void {
   useEffect(() => void loadRecords(), [loadRecords]);
 
   // Home or the lock draws before anything large is parsed, and first run makes no request.
-  const isFirstScreenMounted = usePreviousFrameValue(canRender && onboardingDone);
-  const isFirstScreenDrawn = usePreviousFrameValue(isFirstScreenMounted) && onboardingDone;
+  const isFirstScreenMounted = usePreviousFrameValue(canRender && isHomeReady);
+  const isFirstScreenDrawn = usePreviousFrameValue(isFirstScreenMounted) && isHomeReady;
   useEffect(() => {
     if (isFirstScreenDrawn) void loadDeferredData();
   }, [isFirstScreenDrawn, loadDeferredData]);

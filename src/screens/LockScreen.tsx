@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +8,7 @@ import { ForgottenPinSheet } from '../components/pin/ForgottenPinSheet';
 import { GradientHeaderButton } from '../components/pin/GradientHeaderButton';
 import { LockActions } from '../components/pin/LockActions';
 import { PinVerification } from '../components/pin/PinVerification';
+import { CoveredContext } from '../hooks/useAnnouncement';
 import { useServices, useStores } from '../hooks/useAppContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { useIsCompactHeight } from '../hooks/useUsableHeight';
@@ -22,7 +23,8 @@ export function LockScreen(): ReactNode {
 
   // A field of the covered screen may still have the focus.
   useEffect(() => Keyboard.dismiss(), []);
-  useBackButton(lifecycle.moveToBackground);
+  // The lock can mount under an open call sheet, which keeps Back.
+  useBackButton(lifecycle.moveToBackground, !use(CoveredContext) && !isAlertOpen);
 
   if (isAlertOpen) return <LockScreenAlert onClose={() => setIsAlertOpen(false)} />;
 

@@ -8,6 +8,7 @@ const LOOKUP_TIMEOUT_MS = 10_000;
 const LAST_KNOWN_FIX_TIMEOUT_MS = 1000;
 /** Short enough that the next lookup ends before the current fix is a minute old. */
 const LOOKUP_VALIDITY_MS = 45_000;
+const FRESH_FIX_VALIDITY_MS = 60_000;
 
 export type AlertLocationState = {
   isLocating: boolean;
@@ -20,7 +21,7 @@ export type AlertLocationState = {
 export type AlertLocationStore = StoreApi<AlertLocationState> & {
   /** Joins the lookup in progress or starts one. Resolves within 10 s and never prompts. */
   refreshLocation(): Promise<void>;
-  /** Like `refreshLocation`, but resolves at once after a recent lookup. */
+  /** Like `refreshLocation`, but resolves at once after a recent lookup or with a fresh fix. */
   refreshStaleLocation(): Promise<void>;
 };
 
@@ -33,6 +34,7 @@ export function createAlertLocationStore(location: LocationService): AlertLocati
   }));
   let pendingLookup: Promise<void> | null = null;
   let lookupEndedAtMs = -Infinity;
+  let freshFixAtMs = -Infinity;
 
   async function findUnavailableReason(): Promise<AlertLocationState['unavailableReason']> {
     const permission = await location.getPermission();
@@ -56,7 +58,8 @@ export function createAlertLocationStore(location: LocationService): AlertLocati
     try {
       const fix = await location.getCurrentFix();
       // The provider's timestamp would make a fresh fix look old on a phone with a wrong clock.
-      store.setState({ fix: { ...fix, timestampMs: Date.now() } });
+      freshFixAtMs = Date.now();
+      store.setState({ fix: { ...fix, timestampMs: freshFixAtMs } });
     } catch {
       await fallback;
     }
@@ -77,7 +80,8 @@ export function createAlertLocationStore(location: LocationService): AlertLocati
 
   async function refreshStaleLocation(): Promise<void> {
     const isStale = Math.abs(Date.now() - lookupEndedAtMs) >= LOOKUP_VALIDITY_MS;
-    await (isStale ? refreshLocation() : pendingLookup);
+    const lookup = isStale ? refreshLocation() : pendingLookup;
+    if (Math.abs(Date.now() - freshFixAtMs) >= FRESH_FIX_VALIDITY_MS) await lookup;
   }
 
   return { ...store, refreshLocation, refreshStaleLocation };

@@ -45,7 +45,7 @@ export function createStores(services: Services): Stores {
   const storage = createEncryptedStorage(services);
   const settings = createSettingsStore(storage);
   const session = createSessionStore(settings, services.lifecycle.getState());
-  const dependencies = { services, storage, settings, session };
+  const dependencies = { services, storage, settings };
 
   const contacts = createContactsStore(dependencies);
   // Home needs none of these, so they load after it shows.

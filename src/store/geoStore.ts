@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCachedGeoService } from '../api/cachedGeoService';
 import type { GeocodeError, GeoService } from '../api/geoService';
+import { MAX_FIX_AGE_MS } from '../domain/alertLocation';
 import { getDistanceM } from '../domain/distance';
 import type { AddressMatch, Origin } from '../domain/origin';
 import { resolveWithTimeout } from '../domain/resolveWithTimeout';
@@ -11,7 +12,6 @@ import type { Services } from '../platform/services';
 const DEVICE_QUERY_TIMEOUT_MS = 1_000;
 const PERMISSION_PROMPT_TIMEOUT_MS = 60_000;
 const CURRENT_FIX_TIMEOUT_MS = 10_000;
-const MAX_LAST_FIX_AGE_MS = 15 * 60_000;
 /** A smaller move is GPS noise, which would reorder the list and miss the route cache. */
 const MIN_MOVE_DISTANCE_M = 50;
 
@@ -79,7 +79,7 @@ export function createGeoStore({ services }: Dependencies): GeoStore {
     store.setState({ isResolvingOrigin: true, originError: null });
     const pendingFix = resolveWithTimeout(location.getCurrentFix(), CURRENT_FIX_TIMEOUT_MS, null);
     const lastFix = await resolveWithTimeout(
-      location.getLastKnownFix(MAX_LAST_FIX_AGE_MS),
+      location.getLastKnownFix(MAX_FIX_AGE_MS),
       DEVICE_QUERY_TIMEOUT_MS,
       null,
     );

@@ -1,6 +1,5 @@
 import type { Services } from '../platform/services';
 import type { EncryptedStorage } from '../storage/encryptedStorage';
-import type { SessionStore } from './sessionStore';
 import type { SettingsStore } from './settingsStore';
 
 /** What each feature's store is created from. */
@@ -8,5 +7,4 @@ export type StoreDependencies = {
   services: Services;
   storage: EncryptedStorage;
   settings: SettingsStore;
-  session: SessionStore;
 };

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { longPressButton, pressControl, renderApp } from '../support/renderApp';
+import { TEST_PIN } from '../../dev/samples/testPins';
+import { enterPin } from '../support/enterPin';
+import { advanceTime, longPressButton, pressControl, renderApp } from '../support/renderApp';
 
 test('acceptance check 2: Emergency Call, then Call, dials the configured number', async () => {
   const { device } = await renderApp({ settings: { emergencyNumber: '155' } });
@@ -72,4 +74,18 @@ test.each([
   await longPressButton('Emergency Call');
 
   expect(device.getState().openedUrls).toEqual(['tel:123']);
+});
+
+test('Android Back closes a call sheet that was open when the app locked', async () => {
+  const { device, setDeviceState, pressBack } = await renderApp({ pin: TEST_PIN });
+  await enterPin(TEST_PIN);
+  await pressControl('Emergency Call');
+  await setDeviceState({ lifecycleState: 'background' });
+  await advanceTime(60_000);
+  await setDeviceState({ lifecycleState: 'active' });
+
+  await pressBack();
+
+  expect(device.getState().lifecycleState).toBe('active');
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });

@@ -131,3 +131,14 @@ test('a send right after a timeout does not wait again', async () => {
 
   expect(getMessages()).toHaveLength(2);
 });
+
+test('a send within a minute of a fresh fix does not wait for another', async () => {
+  const { device, startSend, getMessages } = await createAlertSender();
+  await startSend();
+  device.setState({ currentFix: 'hangs' });
+  await jest.advanceTimersByTimeAsync(50_000);
+
+  await startSend();
+
+  expect(getMessages()[1]).toContain(`I am at ${MAP_URL}`);
+});

@@ -30,7 +30,10 @@ const crypto: CryptoService = {
     const key = await Crypto.AESEncryptionKey.import(encryptionKey, 'hex');
     // On Android, `fromCombined` throws when given a base64 string.
     const sealedData = Crypto.AESSealedData.fromCombined(toByteArray(ciphertext));
-    return new TextDecoder().decode(await Crypto.aesDecryptAsync(sealedData, key));
+    const bytes = await Crypto.aesDecryptAsync(sealedData, key);
+    // Before Android 10, `bytes` can end with `tagSize` zero bytes.
+    const { combinedSize, ivSize, tagSize } = sealedData;
+    return new TextDecoder().decode(bytes.slice(0, combinedSize - ivSize - tagSize));
   },
   hashText: (text) => Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text),
   generateSalt: () => Crypto.randomUUID(),
