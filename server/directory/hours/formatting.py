@@ -15,8 +15,6 @@ class Vocabulary:
     all_day: str
     range_word: str
     conjunction: str
-    before_noon: str
-    after_noon: str
 
 
 SPANISH = Vocabulary(
@@ -34,8 +32,6 @@ SPANISH = Vocabulary(
     all_day="24 horas",
     range_word="a",
     conjunction="y",
-    before_noon="a. m.",
-    after_noon="p. m.",
 )
 ENGLISH = Vocabulary(
     day_names=[
@@ -52,8 +48,6 @@ ENGLISH = Vocabulary(
     all_day="24 hours",
     range_word="to",
     conjunction="and",
-    before_noon="a.m.",
-    after_noon="p.m.",
 )
 
 
@@ -92,7 +86,7 @@ def _format_time_range(period: OpeningPeriod, vocabulary: Vocabulary) -> str:
 def _format_time(time: str, vocabulary: Vocabulary) -> str:
     hour_text, minutes = time.split(":")
     hour = int(hour_text) % 24
-    suffix = vocabulary.before_noon if hour < 12 else vocabulary.after_noon
+    suffix = "a.m." if hour < 12 else "p.m."
     return f"{hour % 12 or 12}:{minutes} {suffix}"
 
 

@@ -8,7 +8,7 @@ def test_hours_give_the_periods_and_the_text_of_both_languages(content_directory
 
     institution = load_institution(content_directory)
     assert institution["openingPeriods"] == [{"days": ["sat"], "opens": "08:00", "closes": "13:00"}]
-    assert institution["hours"] == "Sábado, 8:00 a. m. a 1:00 p. m."
+    assert institution["hours"] == "Sábado, 8:00 a.m. a 1:00 p.m."
     assert institution["translations"]["en"]["hours"] == "Saturday, 8:00 a.m. to 1:00 p.m."
 
 

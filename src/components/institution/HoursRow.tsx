@@ -13,7 +13,7 @@ import { ListRow } from '../ListRow';
 
 type Props = { institution: Institution; calendar: OpeningCalendar };
 
-/** Keeps a time such as `4:00 p. m.` on one line. */
+/** Keeps a time such as `4:00 p.m.` on one line. */
 function preventTimeWrapping(hours: string): string {
   return hours.replace(/ (?=[apm]\.)/g, '\u00A0');
 }
