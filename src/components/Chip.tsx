@@ -41,7 +41,10 @@ export function Chip({
 
   function handlePress(): void {
     // A chip at the edge scrolls into view, with part of the previous chip still showing.
-    scrollerRef?.current?.scrollTo({ x: Math.max(0, offsetXRef.current - sizes.touchTarget) });
+    scrollerRef?.current?.scrollTo({
+      x: Math.max(0, offsetXRef.current - sizes.touchTarget),
+      animated: false,
+    });
     onPress();
   }
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUsableHeight } from '../hooks/useUsableHeight';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { StateArtwork } from './artwork/StateArtwork';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 
 type Props = {
   icon: IconName;
@@ -13,12 +15,30 @@ type Props = {
   message: string;
   action?: ButtonProps;
   isError?: boolean;
+  /** On a short screen, gives the artwork's space to the message and its action. */
+  isArtworkOptional?: boolean;
 };
 
-export function EmptyState({ icon, title, message, action, isError }: Props): ReactNode {
+const MIN_HEIGHT_FOR_OPTIONAL_ARTWORK = 620;
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  isError,
+  isArtworkOptional = isError,
+}: Props): ReactNode {
+  const hidesArtwork = useUsableHeight() < MIN_HEIGHT_FOR_OPTIONAL_ARTWORK && isArtworkOptional;
   return (
     <View style={styles.container}>
-      <StateArtwork icon={icon} hasCloud={isError} />
+      {hidesArtwork ? (
+        <View style={styles.badge}>
+          <IconBadge icon={icon} />
+        </View>
+      ) : (
+        <StateArtwork icon={icon} hasCloud={isError} />
+      )}
       <AppText variant="heading" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -30,6 +50,7 @@ export function EmptyState({ icon, title, message, action, isError }: Props): Re
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  badge: { alignSelf: 'center' },
   title: { marginTop: spacing.xs },
   action: {
     maxWidth: '100%',

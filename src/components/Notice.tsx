@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -48,7 +48,12 @@ export function HelplinesScreen({ navigation }: ScreenProps<'Helplines'>): React
               icon="call-outline"
               title={t('helplines.emptyTitle')}
               message={t('helplines.emptyMessage')}
-              action={{ label: emergencyCall.label, onPress: emergencyCall.openConfirmSheet }}
+              action={{
+                variant: 'danger',
+                icon: 'call',
+                label: emergencyCall.label,
+                onPress: emergencyCall.openConfirmSheet,
+              }}
             />
           }
         />

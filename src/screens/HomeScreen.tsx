@@ -21,8 +21,8 @@ import { useHomeText } from '../hooks/useHomeText';
 import { useUsableHeight } from '../hooks/useUsableHeight';
 
 const GREETING_REFRESH_INTERVAL_MS = 10 * 60_000;
-/** Below this usable height, the greeting would push Alert off the screen. */
-const MIN_HEIGHT_FOR_GREETING = 520;
+/** Below this usable height, the greeting would push the tiles off the screen. */
+const MIN_HEIGHT_FOR_GREETING = 580;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation(['common', 'home']);

@@ -29,7 +29,8 @@ export function StorageErrorScreen({ status }: { status: 'keyLost' | 'unreadable
         }
       />
       <Button
-        variant={status === 'keyLost' ? 'outlined' : 'dangerText'}
+        variant="dangerText"
+        icon="trash-outline"
         label={t('deleteAll.action')}
         onPress={() => setIsConfirmingDeletion(true)}
       />

@@ -29,7 +29,7 @@ export function OutcomeCard({ status, description, isBusy, onSendAgain }: Props)
       <AppText>{description}</AppText>
       <Footnote icon="cellular-outline">{t('creditNote')}</Footnote>
       <Button
-        variant="tonal"
+        variant={status === 'failed' || status === 'cancelled' ? 'primary' : 'tonal'}
         icon="paper-plane"
         label={t('outcome.sendAgain')}
         isBusy={isBusy}

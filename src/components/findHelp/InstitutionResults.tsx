@@ -9,6 +9,7 @@ import { getFilterHelplineId } from '../../domain/suggestedHelpline';
 import { useServices, useSession } from '../../hooks/useAppContext';
 import { useInstitutionResults } from '../../hooks/useInstitutionResults';
 import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
+import { useUsableHeight } from '../../hooks/useUsableHeight';
 import { useOpeningCalendar } from '../../hooks/useOpeningCalendar';
 import { useDeviceOriginRefresh } from '../../hooks/useOrigin';
 import { spacing } from '../../theme';
@@ -29,6 +30,7 @@ type Props = { institutions: Institution[]; initialFilter: InstitutionFilter };
 
 const RENDER_BATCH_SIZE = 4;
 const RENDER_WINDOW_SIZE = 3;
+const MIN_HEIGHT_FOR_HELPLINES_LINK = 580;
 const NO_ENTRIES: InstitutionEntry[] = [];
 
 /** Cards hold no state, so keying by index lets a filter update them in place of remounting them. */
@@ -56,6 +58,9 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
   const filter = usePreviousFrameValue(selectedFilter);
   const [requestedView, setRequestedView] = useState<ResultsView>('list');
   const { entries, unknownHoursCount } = useInstitutionResults(institutions, filter, calendar);
+  // On a short screen, the link to the helplines moves below the unfiltered results.
+  const isShort = useUsableHeight() < MIN_HEIGHT_FOR_HELPLINES_LINK;
+  const showsAdvice = filter.query === '' && (filter.groups.length > 0 || !isShort);
   const isMapRequested = requestedView === 'map';
   const showsMap = isMapRequested && isConnected && mapViews !== null;
   useDeviceOriginRefresh();
@@ -89,7 +94,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
       {!showsMap && (
         <>
           <OutdatedDirectoryNotice />
-          {filter.query === '' && <FilterAdvice filter={filter} />}
+          {showsAdvice && <FilterAdvice filter={filter} />}
           <ResultsSummary resultCount={entries.length} trailing={openNowChip} />
         </>
       )}
@@ -103,7 +108,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
           {t('results.unknownHours', { count: unknownHoursCount })}
         </Footnote>
       )}
-      {(filter.groups.length > 0 || filter.query !== '') && <HelplinesLink />}
+      {(filter.groups.length > 0 || !showsAdvice) && <HelplinesLink />}
     </View>
   );
 

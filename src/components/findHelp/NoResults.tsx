@@ -12,6 +12,7 @@ export function NoResults({ filter, onChangeFilter }: Props): ReactNode {
   const widerFilter = filter.isOpenNow ? { ...filter, isOpenNow: false } : EMPTY_FILTER;
   return (
     <EmptyState
+      isArtworkOptional
       icon={filter.isOpenNow ? 'time-outline' : 'search-outline'}
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`)}

@@ -8,7 +8,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -47,8 +47,10 @@ export function Modal({ isOpen = true, onDismiss, children }: ModalProps): React
   }, [isOpen, setModalCount]);
   return (
     <Portal>
-      <Layer isCovered={!isOpen} style={{ transform: [{ translateY: isOpen ? 0 : height }] }}>
-        {children}
+      <Layer isCovered={!isOpen}>
+        <View style={{ flex: 1, transform: [{ translateY: isOpen ? 0 : height }] }}>
+          {children}
+        </View>
       </Layer>
     </Portal>
   );

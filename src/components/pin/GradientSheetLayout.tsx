@@ -50,7 +50,7 @@ export function GradientSheetLayout({
       </ScrollView>
       <View
         style={[
-          hasTextContent && styles.dividedFooter,
+          hasTextContent ? styles.dividedFooter : styles.footer,
           { paddingHorizontal: gutter, paddingBottom: insets.bottom + spacing.md },
         ]}
       >
@@ -73,7 +73,8 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  compactSheet: { padding: spacing.lg, paddingBottom: spacing.md },
+  compactSheet: { padding: spacing.lg, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.xs },
   dividedFooter: {
     paddingTop: spacing.md,
     borderTopWidth: 1,

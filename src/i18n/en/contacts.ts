@@ -32,7 +32,7 @@ export const contacts: typeof spanish = {
     },
     secrecy: {
       title: 'Keeping it between you',
-      description: 'To tell that person nothing.',
+      description: 'Not to tell that person anything.',
     },
   },
   locationOffer: {

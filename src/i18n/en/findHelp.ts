@@ -60,9 +60,9 @@ export const findHelp: typeof spanish = {
     action: 'Show all places',
   },
   emptyOpenNow: {
-    title: 'None is listed as open',
+    title: 'No places are listed as open',
     message: 'You can call a helpline or look at the other places.',
-    action: 'Show any opening hours',
+    action: 'Show places, open or not',
   },
   opening: {
     open: 'Open now',

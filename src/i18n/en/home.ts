@@ -22,7 +22,7 @@ export const home: typeof spanish = {
     alertTitle: 'Send a message',
     alertRecipients_one: 'To {{count}} person',
     alertRecipients_other: 'To {{count}} people',
-    alertEmpty: 'First choose who to',
+    alertEmpty: 'Add a contact first',
     assessment: { title: 'Lists', description: 'To go through' },
     rights: { title: 'Reading', description: 'For a quiet moment' },
     findHelp: { title: 'Places', description: 'Useful addresses' },

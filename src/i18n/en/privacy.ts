@@ -50,7 +50,7 @@ export const privacy: typeof spanish = {
         'The name Albor and its icon show on your phone and in the store’s history, in discreet mode too.',
     },
     deletion: {
-      title: 'Deleting your data leaves them',
+      title: 'Deleting your data does not remove these traces',
       description: 'These traces are outside the app, and it cannot remove them.',
     },
     spyware: {

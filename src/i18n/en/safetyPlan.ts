@@ -67,7 +67,7 @@ export const safetyPlan: typeof spanish = {
     leaving_destination: 'I know who to call and where to stay',
     leaving_transport: 'I know how to get there',
     leaving_advice: 'I asked for advice on protection and shelter',
-    phone_alternative: 'I can use another phone that person has never had access to',
+    phone_alternative: 'I can use a phone which that person has never touched',
     phone_accounts: 'I have thought about which accounts and devices we share',
     phone_traces: 'I know that calls and messages stay on my phone',
     phone_number: 'I know one trusted number by heart',

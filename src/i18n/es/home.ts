@@ -20,7 +20,7 @@ export const home = {
     alertTitle: 'Enviar mensaje',
     alertRecipients_one: 'A {{count}} persona',
     alertRecipients_other: 'A {{count}} personas',
-    alertEmpty: 'Elige primero a quién',
+    alertEmpty: 'Agrega primero un contacto',
     assessment: { title: 'Listas', description: 'Para revisar' },
     rights: { title: 'Lecturas', description: 'Para leer con calma' },
     findHelp: { title: 'Lugares', description: 'Direcciones útiles' },
