@@ -10,7 +10,7 @@ export function useAppStartup(i18n: i18n, canRender: boolean): void {
   const { lifecycle, network, screenProtection } = useServices();
   const { session, loadRecords, loadDeferredData } = useStores();
   const onboardingDone = useSettings((settings) => settings.onboardingDone);
-  const isHomeReady = useSession((state) => state.storageStatus === 'ready') && onboardingDone;
+  const isStorageReady = useSession((state) => state.storageStatus === 'ready');
   const language = useLanguage();
 
   useLayoutEffect(() => {
@@ -35,10 +35,10 @@ export function useAppStartup(i18n: i18n, canRender: boolean): void {
 
   useEffect(() => void loadRecords(), [loadRecords]);
 
-  // Home or the lock draws before anything large is parsed, and first run makes no request.
-  const isFirstScreenMounted = usePreviousFrameValue(canRender && isHomeReady);
-  const isFirstScreenDrawn = usePreviousFrameValue(isFirstScreenMounted) && isHomeReady;
+  // The first screen draws before anything large is parsed, and first run makes no request.
+  const isFirstScreenMounted = usePreviousFrameValue(canRender && isStorageReady);
+  const isFirstScreenDrawn = usePreviousFrameValue(isFirstScreenMounted) && isStorageReady;
   useEffect(() => {
-    if (isFirstScreenDrawn) void loadDeferredData();
-  }, [isFirstScreenDrawn, loadDeferredData]);
+    if (isFirstScreenDrawn && onboardingDone) void loadDeferredData();
+  }, [isFirstScreenDrawn, onboardingDone, loadDeferredData]);
 }
