@@ -24,6 +24,8 @@ COSTING_OPTIONS = {
     # The defaults prefer walking kilometres to riding. A transfer must save 15 minutes.
     "transit": {"use_bus": 0.5, "use_rail": 0.5, "transfer_penalty": 15 * 60},
 }
+# Seconds of cost that the search continues after its two halves meet. Valhalla's default is 420.
+SEARCH_THRESHOLD_DELTA = 60.0
 DATE_TIME_DEPART_AT = 1
 DATE_TIME_INVARIANT = 3
 # Unconnected regions, no street near a location, too far from transit, unreachable, no path.
@@ -80,4 +82,6 @@ def find_leg(archive_path: Path, request: EngineJson) -> EngineJson | None:
 @functools.lru_cache(maxsize=1)
 def load_actor(archive_path: Path) -> valhalla.Actor:
     """A new build has a new `archive_path`, so it replaces the cached actor."""
-    return valhalla.Actor(create_engine_config(archive_path))
+    config = create_engine_config(archive_path)
+    config["thor"]["bidirectional_astar"]["threshold_delta"] = SEARCH_THRESHOLD_DELTA
+    return valhalla.Actor(config)
