@@ -6,16 +6,19 @@ import { version } from './package.json';
 const APP_IDENTIFIER = 'co.albor.app';
 const BACKGROUND_COLOR = '#021C36';
 /** The size of the mark in src/screens/SplashScreen.tsx, which replaces the native splash screen. */
-const SPLASH_IMAGE_WIDTH = 120;
+const SPLASH_IMAGE_WIDTH_DP = 120;
 
+// expo-location links CoreMotion, and App Store Connect rejects such a binary without a motion text.
 const PERMISSION_TEXTS = {
   es: {
     NSContactsUsageDescription: 'Para elegir un contacto.',
     NSLocationWhenInUseUsageDescription: 'Para mostrar lugares cercanos y compartir tu ubicación.',
+    NSMotionUsageDescription: 'La app no usa tus datos de movimiento.',
   },
   en: {
     NSContactsUsageDescription: 'To choose a contact.',
     NSLocationWhenInUseUsageDescription: 'To show nearby places and share your location.',
+    NSMotionUsageDescription: 'The app does not use your motion data.',
   },
 };
 
@@ -83,7 +86,7 @@ export default function createAppConfig(): ExpoConfig {
         'expo-splash-screen',
         {
           image: './assets/icons/splash.png',
-          imageWidth: SPLASH_IMAGE_WIDTH,
+          imageWidth: SPLASH_IMAGE_WIDTH_DP,
           backgroundColor: BACKGROUND_COLOR,
         },
       ],
@@ -97,7 +100,7 @@ export default function createAppConfig(): ExpoConfig {
           locationWhenInUsePermission: PERMISSION_TEXTS.es.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: PERMISSION_TEXTS.es.NSMotionUsageDescription,
         },
       ],
     ],

@@ -120,10 +120,11 @@ describe('Info.plist', () => {
     'Info.plist',
     'Supporting/es.lproj/InfoPlist.strings',
     'Supporting/en.lproj/InfoPlist.strings',
-  ])('%s describes only the allowed permissions', (relativePath) => {
+  ])('%s describes exactly the protected APIs that the binary links', (relativePath) => {
     expect(readIosFile(relativePath).match(/\w+UsageDescription/g)).toEqual([
       'NSContactsUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 
