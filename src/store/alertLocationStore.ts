@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MAX_FIX_AGE_MS } from '../domain/alertLocation';
+import { getAlertLocation, MAX_FIX_AGE_MS } from '../domain/alertLocation';
 import { resolveWithTimeout } from '../domain/resolveWithTimeout';
 import type { LocationFix, LocationService } from '../platform/locationService';
 
@@ -45,8 +45,10 @@ export function createAlertLocationStore(location: LocationService): AlertLocati
 
   async function loadLastKnownFix(): Promise<void> {
     const fix = await location.getLastKnownFix(MAX_FIX_AGE_MS);
+    // On a phone with a slow clock, `fix` is dated in the future and would replace a usable one.
+    if (fix === null || getAlertLocation(fix, Date.now()) === null) return;
     const newestTimestampMs = store.getState().fix?.timestampMs ?? -Infinity;
-    if (fix !== null && fix.timestampMs > newestTimestampMs) store.setState({ fix });
+    if (fix.timestampMs > newestTimestampMs) store.setState({ fix });
   }
 
   async function loadFix(): Promise<void> {

@@ -142,3 +142,14 @@ test('a send within a minute of a fresh fix does not wait for another', async ()
 
   expect(getMessages()[1]).toContain(`I am at ${MAP_URL}`);
 });
+
+test('a last known fix dated in the future does not replace an earlier fix', async () => {
+  const { device, startSend, getMessages } = await createAlertSender();
+  await startSend();
+  device.setState({ currentFix: 'rejects', lastKnownFixAgeMs: -300_000 });
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  await startSend();
+
+  expect(getMessages()[1]).toContain(`2 min ago I was at ${MAP_URL}`);
+});
