@@ -37,12 +37,20 @@ export function createEncryptedStorage({
     return encryptionKey;
   }
 
-  async function finishDeletion(): Promise<void> {
+  async function destroyKey(): Promise<void> {
     await keyStore.deleteKey();
     // iOS ignores keychain deletion errors, so a surviving key is overwritten.
     if ((await keyStore.readKey()) !== null) await keyStore.writeKey(await crypto.generateKey());
-    for (const key of await keyValueStorage.getAllKeys()) {
-      if (key !== DELETION_MARKER_KEY) await keyValueStorage.removeItem(key);
+  }
+
+  async function finishDeletion(): Promise<void> {
+    try {
+      await destroyKey();
+    } finally {
+      // Android's key store throws on a full disk, which must not leave the records readable.
+      for (const key of await keyValueStorage.getAllKeys()) {
+        if (key !== DELETION_MARKER_KEY) await keyValueStorage.removeItem(key);
+      }
     }
     await keyValueStorage.removeItem(DELETION_MARKER_KEY);
   }

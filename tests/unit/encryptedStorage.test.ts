@@ -133,6 +133,15 @@ test('deleteAll works on a full disk', async () => {
   expect(device.getState().storedValues).toEqual({});
 });
 
+test('deleteAll removes the records when the key store throws', async () => {
+  const { device, storage } = await createPhoneWithNote();
+  device.setState({ storageFault: 'keyStoreFails' });
+
+  await expect(storage.deleteAll()).rejects.toThrow();
+
+  expect(device.getState().storedValues['record.notes']).toBeUndefined();
+});
+
 test('deleteAll overwrites a key that the key store silently kept', async () => {
   const { device, services, storage } = await createPhoneWithNote();
   const previousKey = device.getState().encryptionKey;
