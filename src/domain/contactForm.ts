@@ -8,10 +8,7 @@ import {
   type Contact,
   type ContactDetails,
 } from './contact';
-import { formatContactPhone, normalizePhone } from './contactPhone';
-
-/** Letters and dialling codes. Dropping them would silently change the number. */
-const UNSUPPORTED_PHONE_CHARACTERS = /[a-z,;#*]/i;
+import { formatContactPhone, hasUnsupportedCharacters, normalizePhone } from './contactPhone';
 
 export type ContactFormValues = Record<keyof ContactDetails, string>;
 
@@ -29,7 +26,7 @@ export function createContactFormSchema(
   t: TFunction<'contacts'>,
 ): z.ZodMiniType<ContactDetails, ContactFormValues> {
   function findPhoneError(text: string): string | null {
-    if (UNSUPPORTED_PHONE_CHARACTERS.test(text)) return t('errors.phoneCharacters');
+    if (hasUnsupportedCharacters(text)) return t('errors.phoneCharacters');
     const phone = normalizePhone(text);
     if (!CONTACT_PHONE_PATTERN.test(phone)) return t('errors.phoneLength');
     const duplicate = otherContacts.find((contact) => contact.phone === phone);

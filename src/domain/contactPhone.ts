@@ -4,6 +4,7 @@ const DEFAULT_COUNTRY = 'CO';
 // The `mobile` metadata validates mobile numbers only.
 const COLOMBIAN_LANDLINE_PATTERN = /^\+5760\d{8}$/;
 const COLOMBIAN_GROUPS_PATTERN = /^\+57(\d{3})(\d{3})(\d{4})$/;
+const UNSUPPORTED_CHARACTER_PATTERN = /[a-z,;#*/]/i;
 
 export type PhoneKind = 'mobile' | 'landline' | 'unrecognized';
 
@@ -13,8 +14,17 @@ export function getPhoneKind(phone: string): PhoneKind {
   return parsePhoneNumberFromString(phone)?.isValid() ? 'mobile' : 'unrecognized';
 }
 
-/** Returns E.164 when `text` has exactly one valid interpretation, and otherwise its digits. */
+/** Letters, dialling codes or a second number. Dropping them would silently change the number. */
+export function hasUnsupportedCharacters(text: string): boolean {
+  return UNSUPPORTED_CHARACTER_PATTERN.test(text);
+}
+
+/**
+ * Returns E.164 when `text` has exactly one valid interpretation, and otherwise its digits. With
+ * unsupported characters it returns `text`, which the contact form then rejects.
+ */
 export function normalizePhone(text: string): string {
+  if (hasUnsupportedCharacters(text)) return text;
   const typedPhone = parseIncompletePhoneNumber(text);
   // Most countries dial 00 before a country code; Colombia dials 00 and a carrier code.
   const [phone, otherPhone] = [...new Set([typedPhone, typedPhone.replace(/^00/, '+')])]

@@ -48,6 +48,11 @@ test.each([
     { phone: '601 234 5678 ext 12' },
     'Type only the number, without letters or an extension.',
   ],
+  [
+    'two numbers',
+    { phone: '234 5678 / 234 5679' },
+    'Type only the number, without letters or an extension.',
+  ],
   ['a duplicate', { phone: '(300) 000-0001' }, 'You already saved this number as Mamá.'],
 ])('rejects %s', (_, values, expectedMessage) => {
   expect(getErrorMessages(values)).toEqual([expectedMessage]);

@@ -65,6 +65,13 @@ test('does not guess the country of a number that is valid in two', () => {
   expect(normalizePhone('0058 412 1234567')).toBe('00584121234567');
 });
 
+test.each(['601 234 5678,12', '6012345678;12', '#31#3001234567', '234 5678 / 234 5679'])(
+  'does not merge the parts of %j into another number',
+  (text) => {
+    expect(formatContactPhone(normalizePhone(text))).toBe(text);
+  },
+);
+
 test.each([
   ['300 123 4567', 'mobile'],
   ['+58 412 1234567', 'mobile'],
