@@ -60,6 +60,11 @@ export function createStores(services: Services): Stores {
   const call = createCallStore(services.linking);
   const toast = createToastStore();
 
+  // The call sheet is drawn above the lock.
+  session.subscribe(({ isLocked }, previous) => {
+    if (isLocked && !previous.isLocked) call.hidePrivateNumber();
+  });
+
   async function openStorage(): Promise<StorageStatus> {
     const status = await storage.open();
     if (status !== 'ready') return status;
