@@ -5,7 +5,7 @@ const EXPORT_DIRECTORY = 'dist';
 
 export type Platform = 'android' | 'ios';
 
-export type PhoneExport = {
+type PhoneExport = {
   bytecode: Buffer;
   modules: { path: string; sourceLength: number }[];
   assets: { extension: string; sizeBytes: number }[];

@@ -1,9 +1,6 @@
 import type { Coordinates } from '../../src/domain/coordinates';
-import type {
-  LocationFix,
-  LocationService,
-  PermissionStatus,
-} from '../../src/platform/locationService';
+import type { LocationFix } from '../../src/domain/locationFix';
+import type { LocationService, PermissionStatus } from '../../src/platform/locationService';
 import type { FakeDevice } from './fakeDevice';
 import { createPendingPromise } from './pendingPromise';
 

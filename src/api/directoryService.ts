@@ -7,7 +7,7 @@ type AcceptedInput<Body extends DirectoryInput> = Body;
 /** Fails to compile when the server may send a directory that `directorySchema` does not accept. */
 export type DirectoryCompatibilityCheck = AcceptedInput<components['schemas']['Directory']>;
 
-export type DirectoryResponse =
+type DirectoryResponse =
   | { status: 'downloaded'; directory: Directory; etag: string | null }
   | { status: 'notModified' }
   | { status: 'failed' };

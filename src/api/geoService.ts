@@ -66,7 +66,7 @@ const errorSchema = z.object({ code: z.string() }) satisfies z.ZodMiniType<
   Pick<Schemas['Error'], 'code'>
 >;
 
-/** A 404 counts as "not found" only with one of `notFoundCodes`: a Wi-Fi portal sends 404 too. */
+/** A 404 counts as "not found" only with one of `notFoundCodes`: captive portals send 404 too. */
 function parseResponse<Value, Code extends string>(
   response: HttpResponse | null,
   schema: z.ZodMiniType<Value>,

@@ -1,11 +1,9 @@
 import type { Coordinates } from './coordinates';
+import { MAX_FIX_AGE_MS, type LocationFix } from './locationFix';
 
 const MINUTE_MS = 60_000;
-export const MAX_FIX_AGE_MS = 15 * MINUTE_MS;
 /** About one city block. */
 const MAX_PRECISE_ACCURACY_M = 100;
-
-type TimedFix = Coordinates & { accuracyM: number | null; timestampMs: number };
 
 export type AlertLocation = Coordinates & {
   /** 0 for a fresh fix. */
@@ -15,7 +13,7 @@ export type AlertLocation = Coordinates & {
 };
 
 /** Returns null when `fix` is 15 min old, or so far ahead of `nowMs` that its age is unknown. */
-export function getAlertLocation(fix: TimedFix | null, nowMs: number): AlertLocation | null {
+export function getAlertLocation(fix: LocationFix | null, nowMs: number): AlertLocation | null {
   if (fix === null) return null;
   const { lat, lon, accuracyM, timestampMs } = fix;
   const ageMs = nowMs - timestampMs;

@@ -2,9 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { AlertLocation } from './alertLocation';
 import { formatTime } from './bogotaTime';
-
-/** About one metre. */
-const COORDINATE_DECIMAL_COUNT = 5;
+import { formatCoordinates } from './coordinates';
 
 type AlertMessageParts = {
   /** Blank means the default text. */
@@ -20,9 +18,8 @@ function formatErrorRadius(radiusM: number): string {
 }
 
 function describeLocation(location: AlertLocation, t: TFunction<'alert'>): string {
-  const { lat, lon, ageMinutes, errorRadiusM } = location;
-  const query = [lat, lon].map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(',');
-  const mapUrl = `https://maps.google.com/?q=${query}`;
+  const { ageMinutes, errorRadiusM } = location;
+  const mapUrl = `https://maps.google.com/?q=${formatCoordinates(location)}`;
   const description =
     ageMinutes === 0
       ? t('sms.freshLocation', { mapUrl })

@@ -40,7 +40,7 @@ export type DetectedSign = z.infer<typeof detectedSignSchema>;
 export type Assessment = z.infer<typeof assessmentSchema>;
 
 /** `urgent` is a low or medium level with an urgent sign. */
-export type ResultKind = 'noSigns' | 'urgent' | RiskLevel;
+type ResultKind = 'noSigns' | 'urgent' | RiskLevel;
 
 export function getResultKind({ level, hasUrgentSign, signs }: Assessment): ResultKind {
   if (level === 'high') return 'high';

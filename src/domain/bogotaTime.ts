@@ -8,7 +8,7 @@ const MONTH_NAMES: Record<Language, string[]> = {
   en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
 };
 
-export type BogotaTime = {
+type BogotaTime = {
   /** `YYYY-MM-DD`. */
   date: string;
   /** 0 is Sunday. */

@@ -6,7 +6,7 @@ const COLOMBIAN_LANDLINE_PATTERN = /^\+5760\d{8}$/;
 const COLOMBIAN_GROUPS_PATTERN = /^\+57(\d{3})(\d{3})(\d{4})$/;
 const UNSUPPORTED_CHARACTER_PATTERN = /[a-z,;#*/]/i;
 
-export type PhoneKind = 'mobile' | 'landline' | 'unrecognized';
+type PhoneKind = 'mobile' | 'landline' | 'unrecognized';
 
 /** `phone` is a result of `normalizePhone`. */
 export function getPhoneKind(phone: string): PhoneKind {

@@ -1,6 +1,6 @@
 import { getBogotaTime } from './bogotaTime';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'night';
+type DayPeriod = 'morning' | 'afternoon' | 'night';
 
 export function getDayPeriod(timestampMs: number): DayPeriod {
   const hour = getBogotaTime(timestampMs).minuteOfDay / 60;

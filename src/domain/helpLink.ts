@@ -12,7 +12,7 @@ export const PROTECTION_SCOPE_CATEGORIES: Record<ProtectionScope, readonly strin
 /** Where a result or a topic leads in Find Help: a purpose, or protection from one authority. */
 export type HelpLink = Purpose | ProtectionScope;
 
-export type HelpLinkFilter = { purposes: Purpose[]; protectionScope: ProtectionScope | null };
+type HelpLinkFilter = { purposes: Purpose[]; protectionScope: ProtectionScope | null };
 
 export function getHelpLinkFilter(link: HelpLink): HelpLinkFilter {
   if (link === 'family') return { purposes: ['protection'], protectionScope: link };

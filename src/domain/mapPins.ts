@@ -3,7 +3,7 @@ import { getEntryGroups, type HelpGroup } from './institutionFilter';
 import type { InstitutionEntry } from './institutionIndex';
 
 /** About 11 m. No zoom level separates institutions in one building, so they share a pin. */
-const PIN_DECIMAL_PLACES = 4;
+const COORDINATE_DECIMAL_COUNT = 4;
 
 export type MapPin = {
   id: string;
@@ -19,7 +19,7 @@ export function createMapPins(entries: InstitutionEntry[]): MapPin[] {
     const { coordinates } = entry;
     if (coordinates === null) continue;
     const { lat, lon } = coordinates;
-    const id = `${lat.toFixed(PIN_DECIMAL_PLACES)},${lon.toFixed(PIN_DECIMAL_PLACES)}`;
+    const id = `${lat.toFixed(COORDINATE_DECIMAL_COUNT)},${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
     const pin = pinsById.get(id);
     if (pin) pin.entries.push(entry);
     else pinsById.set(id, { id, coordinates, group: getEntryGroups(entry)[0], entries: [entry] });

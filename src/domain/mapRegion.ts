@@ -5,7 +5,7 @@ import { getDistanceM } from './distance';
 export type MapRegion = Coordinates & { latDelta: number; lonDelta: number };
 
 const BOGOTA_REGION: MapRegion = { lat: 4.64, lon: -74.11, latDelta: 0.3, lonDelta: 0.22 };
-const MIN_DELTA = 0.006;
+const MIN_DELTA_DEGREES = 0.006;
 const PADDING_FACTOR = 1.4;
 const NEARBY_POINT_COUNT = 6;
 /** Covers the urban area. Points in rural Sumapaz would shrink the city to one cluster. */
@@ -14,7 +14,10 @@ const NEARBY_RADIUS_M = 25_000;
 function getRange(values: number[]): { center: number; delta: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));
-  return { center: (min + max) / 2, delta: Math.max(MIN_DELTA, (max - min) * PADDING_FACTOR) };
+  return {
+    center: (min + max) / 2,
+    delta: Math.max(MIN_DELTA_DEGREES, (max - min) * PADDING_FACTOR),
+  };
 }
 
 export function getEnclosingRegion(points: Coordinates[]): MapRegion {

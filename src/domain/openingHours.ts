@@ -6,14 +6,14 @@ const DAY_MS = MINUTES_PER_DAY * 60_000;
 /** Today and six more days, so that a weekday's name is unambiguous. */
 const CALENDAR_DAY_COUNT = 7;
 
-export type Weekday = Exclude<(typeof OPENING_DAYS)[number], 'holiday'>;
+type Weekday = Exclude<(typeof OPENING_DAYS)[number], 'holiday'>;
 
 type CalendarDay = { weekday: Weekday; isHoliday: boolean };
 
 /** One instant in Bogotá. `days` starts with today. */
 export type OpeningCalendar = { minuteOfDay: number; days: CalendarDay[] };
 
-export type NextOpening = { dayOffset: number; weekday: Weekday; minuteOfDay: number };
+type NextOpening = { dayOffset: number; weekday: Weekday; minuteOfDay: number };
 
 export type OpeningStatus =
   | { kind: 'unknown' }

@@ -1,7 +1,7 @@
 import type { AssessmentSetting } from './assessment';
 import type { SignId } from './signs';
 
-export const CRITICAL_WEIGHT = 3;
+const CRITICAL_WEIGHT = 3;
 
 // The weights are model-assigned and not validated: see docs/self-check.md.
 const QUESTIONS = {

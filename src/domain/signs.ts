@@ -1,5 +1,5 @@
 /** The types of violence of Ley 1257 de 2008, and two kinds of sign that are not an act. */
-export type SignType = 'physical' | 'sexual' | 'psychological' | 'economic' | 'warning' | 'health';
+type SignType = 'physical' | 'sexual' | 'psychological' | 'economic' | 'warning' | 'health';
 
 type SignDefinition = { type: SignType; topicId: string };
 

@@ -1,9 +1,7 @@
-import type { Coordinates } from '../domain/coordinates';
+import type { LocationFix } from '../domain/locationFix';
 
 /** `blocked` is a permanent denial, which only the system settings can undo. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'blocked';
-
-export type LocationFix = Coordinates & { accuracyM: number | null; timestampMs: number };
 
 /** Any of these promises may reject or never settle; callers apply their own timeouts. */
 export interface LocationService {

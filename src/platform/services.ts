@@ -8,7 +8,7 @@ import type { MapViews } from './mapViews';
 import type { SmsService } from './smsService';
 import type { StorageServices } from './storageServices';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export type LifecycleState = 'active' | 'inactive' | 'background';
 

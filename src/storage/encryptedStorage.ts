@@ -33,7 +33,7 @@ export function createEncryptedStorage({
   let encryptionKey: string | null = null;
 
   function requireKey(): string {
-    if (encryptionKey === null) throw new Error('The encrypted storage is not open');
+    if (encryptionKey === null) throw new Error('encryptionKey is null: open() has not succeeded');
     return encryptionKey;
   }
 

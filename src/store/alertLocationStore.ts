@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getAlertLocation, MAX_FIX_AGE_MS } from '../domain/alertLocation';
+import { getAlertLocation } from '../domain/alertLocation';
+import { CURRENT_FIX_TIMEOUT_MS, MAX_FIX_AGE_MS, type LocationFix } from '../domain/locationFix';
 import { resolveWithTimeout } from '../domain/resolveWithTimeout';
-import type { LocationFix, LocationService } from '../platform/locationService';
+import type { LocationService } from '../platform/locationService';
 
-const LOOKUP_TIMEOUT_MS = 10_000;
 const LAST_KNOWN_FIX_TIMEOUT_MS = 1000;
 /** Short enough that the next lookup ends before the current fix is a minute old. */
 const LOOKUP_VALIDITY_MS = 45_000;
@@ -69,7 +69,7 @@ export function createAlertLocationStore(location: LocationService): AlertLocati
 
   async function runLookup(): Promise<void> {
     store.setState({ isLocating: true });
-    await resolveWithTimeout(loadFix(), LOOKUP_TIMEOUT_MS, undefined);
+    await resolveWithTimeout(loadFix(), CURRENT_FIX_TIMEOUT_MS, undefined);
     pendingLookup = null;
     lookupEndedAtMs = Date.now();
     store.setState({ isLocating: false });

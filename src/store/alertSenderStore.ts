@@ -15,7 +15,7 @@ const COMPOSER_OPENING_TIMEOUT_MS = 2000;
 
 export type AlertReport = { status: AlertStatus; message: string };
 
-export type AlertRequest = {
+type AlertRequest = {
   recipients: Contact[];
   /** Called after the wait for a fix, so the time and the location are current. */
   buildMessage(location: AlertLocation | null, nowMs: number): string;
@@ -28,7 +28,7 @@ export type AlertSenderState = {
   hasStorageFailed: boolean;
 };
 
-export type AlertSenderStore = StoreApi<AlertSenderState> & {
+type AlertSenderStore = StoreApi<AlertSenderState> & {
   /** Does nothing unless `phase` is `idle`. */
   sendAlert(request: AlertRequest): Promise<void>;
   skipLocationWait(): void;

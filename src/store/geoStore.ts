@@ -2,20 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCachedGeoService } from '../api/cachedGeoService';
 import type { GeocodeError, GeoService } from '../api/geoService';
-import { MAX_FIX_AGE_MS } from '../domain/alertLocation';
 import { getDistanceM } from '../domain/distance';
+import { CURRENT_FIX_TIMEOUT_MS, MAX_FIX_AGE_MS, type LocationFix } from '../domain/locationFix';
 import type { AddressMatch, Origin } from '../domain/origin';
 import { resolveWithTimeout } from '../domain/resolveWithTimeout';
-import type { LocationFix, PermissionStatus } from '../platform/locationService';
+import type { PermissionStatus } from '../platform/locationService';
 import type { Services } from '../platform/services';
 
 const DEVICE_QUERY_TIMEOUT_MS = 1_000;
 const PERMISSION_PROMPT_TIMEOUT_MS = 60_000;
-const CURRENT_FIX_TIMEOUT_MS = 10_000;
 /** A smaller move is GPS noise, which would reorder the list and miss the route cache. */
 const MIN_MOVE_DISTANCE_M = 50;
 
-export type LocationError = 'permission_denied' | 'permission_blocked' | 'no_fix';
+type LocationError = 'permission_denied' | 'permission_blocked' | 'no_fix';
 export type OriginError = LocationError | GeocodeError;
 
 export type GeoState = {

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
-import type { LocationFix, LocationService, PermissionStatus } from '../locationService';
+import type { LocationFix } from '../../domain/locationFix';
+import type { LocationService, PermissionStatus } from '../locationService';
 
 function toPermissionStatus(response: Location.LocationPermissionResponse): PermissionStatus {
   return response.granted || response.canAskAgain ? response.status : 'blocked';
