@@ -38,9 +38,9 @@ export async function createAlertSender(deviceState: Partial<DeviceState> = {}) 
     getEvents: () => alertEvents.getState().data,
     getMessages: () => device.getState().composedMessages.map(({ message }) => message),
     /** Starts a send and flushes its promises without advancing the clock. */
-    async startSend() {
+    async startSend(recipients = SAMPLE_CONTACTS) {
       void sender.sendAlert({
-        recipients: SAMPLE_CONTACTS,
+        recipients,
         buildMessage: (location, nowMs) =>
           buildAlertMessage({ template: 'Help.', location, nowMs }, t),
         onReport: (report) => reports.push(report),

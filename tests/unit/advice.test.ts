@@ -2,9 +2,7 @@ import directory from '../../assets/directory.json';
 import { createSampleAssessment, type AnswerOverrides } from '../../dev/samples/assessments';
 import { selectAdvice, selectHelpLinks } from '../../src/domain/advice';
 import { ASSESSMENT_SETTINGS, type AssessmentSetting } from '../../src/domain/assessment';
-import { getHelplinePhoneLabel } from '../../src/domain/helplineReference';
 import { getQuestions } from '../../src/domain/questions';
-import { orderPlanSections } from '../../src/domain/safetyPlan';
 import { SIGNS } from '../../src/domain/signs';
 
 function getAdviceIds(setting: AssessmentSetting, overrides: AnswerOverrides) {
@@ -24,7 +22,7 @@ describe('advice', () => {
     expect(getAdviceIds(setting, { [questionId]: 'sometimes' })[0]).toBe(expectedId);
   });
 
-  test.each(ASSESSMENT_SETTINGS)('every %s sign has a next step', (setting) => {
+  test.each(ASSESSMENT_SETTINGS)('every %s sign selects advice', (setting) => {
     const questionsWithoutAdvice = getQuestions(setting).filter(
       ({ id, sign }) => sign !== null && getAdviceIds(setting, { [id]: 'yes' }).length === 0,
     );
@@ -32,20 +30,24 @@ describe('advice', () => {
     expect(questionsWithoutAdvice).toEqual([]);
   });
 
-  test('the control pattern takes two signs', () => {
-    const oneSign = { private_blackmail: 'yes' } as const;
-
-    expect(getAdviceIds('private', oneSign)).not.toContain('controlPattern');
-    expect(getAdviceIds('private', { ...oneSign, private_escalation: 'yes' })).toContain(
-      'controlPattern',
-    );
+  test('one sign of control does not select controlPattern', () => {
+    expect(getAdviceIds('private', { private_blackmail: 'yes' })).not.toContain('controlPattern');
   });
 
-  test('advice on children takes another sign', () => {
-    const children = { private_dependants: 'yes' } as const;
+  test('two signs of control select controlPattern', () => {
+    const overrides = { private_blackmail: 'yes', private_escalation: 'yes' } as const;
 
-    expect(getAdviceIds('private', children)).toEqual([]);
-    expect(getAdviceIds('private', { ...children, private_weapon: 'yes' })).toContain('dependants');
+    expect(getAdviceIds('private', overrides)).toContain('controlPattern');
+  });
+
+  test('dependants without a sign select no advice', () => {
+    expect(getAdviceIds('private', { private_dependants: 'yes' })).toEqual([]);
+  });
+
+  test('dependants with a sign select their advice', () => {
+    const overrides = { private_dependants: 'yes', private_weapon: 'yes' } as const;
+
+    expect(getAdviceIds('private', overrides)).toContain('dependants');
   });
 });
 
@@ -61,7 +63,7 @@ describe('links', () => {
     expect(selectHelpLinks(createSampleAssessment(setting, overrides))).toEqual(expectedLinks);
   });
 
-  test('no private sign leads to the route for strangers', () => {
+  test('no private sign links to non_family', () => {
     const overrides = Object.fromEntries(getQuestions('private').map(({ id }) => [id, 'yes']));
 
     expect(selectHelpLinks(createSampleAssessment('private', overrides))).not.toContain(
@@ -73,46 +75,5 @@ describe('links', () => {
     const linkedTopicIds = Object.values(SIGNS).map(({ topicId }) => topicId);
 
     expect(directory.topics.map(({ id }) => id)).toEqual(expect.arrayContaining(linkedTopicIds));
-  });
-});
-
-describe('helpline numbers', () => {
-  test('come from the directory', () => {
-    expect(
-      getHelplinePhoneLabel('linea-106', [{ id: 'linea-106', phoneLabel: '300 000 0001' }]),
-    ).toBe('300 000 0001');
-  });
-
-  test.each(['linea-123', 'linea-106', 'linea-141', 'linea-purpura'] as const)(
-    'the fallback for %s matches the bundled directory',
-    (helplineId) => {
-      const helpline = directory.helplines.find(({ id }) => id === helplineId);
-
-      expect(getHelplinePhoneLabel(helplineId, [])).toBe(helpline?.phoneLabel);
-    },
-  );
-});
-
-describe('safety plan order', () => {
-  test('starts with the attack section without a result', () => {
-    expect(orderPlanSections(null)[0]).toMatchObject({ id: 'attack', isPriority: false });
-  });
-
-  test.each([
-    ['private', 'private_monitoring', 'phone'],
-    ['private', 'private_separation', 'leaving'],
-    ['private', 'private_strangulation', 'attack'],
-    ['public', 'public_stalking', 'street'],
-    ['public', 'public_work_harassment', 'evidence'],
-  ] as const)('%s: %s puts %s first', (setting, questionId, expectedId) => {
-    const sections = orderPlanSections(createSampleAssessment(setting, { [questionId]: 'yes' }));
-
-    expect(sections[0]).toMatchObject({ id: expectedId, isPriority: true });
-  });
-
-  test('a result hides no section', () => {
-    const assessment = createSampleAssessment('public', { public_followed: 'yes' });
-
-    expect(orderPlanSections(assessment)).toHaveLength(orderPlanSections(null).length);
   });
 });

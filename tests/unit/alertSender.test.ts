@@ -1,5 +1,9 @@
 import { createPendingPromise } from '../../dev/fakes/pendingPromise';
-import { SAMPLE_ALERT_EVENTS, SAMPLE_CONTACTS } from '../../dev/samples/contacts';
+import {
+  SAMPLE_ALERT_EVENTS,
+  SAMPLE_CONTACTS,
+  SAMPLE_LANDLINE_CONTACT,
+} from '../../dev/samples/contacts';
 import { MAX_ALERT_EVENT_COUNT, upsertAlertEvent } from '../../src/domain/alertEvent';
 import { createAlertSender } from '../support/createAlertSender';
 
@@ -29,6 +33,18 @@ test('stores the time, the recipients and the position', async () => {
     lat: 4.59808,
     lon: -74.07604,
   });
+});
+
+test('addresses the mobile numbers before a landline', async () => {
+  const { device, startSend } = await createAlertSender();
+  const mobileContact = SAMPLE_CONTACTS[0]!;
+
+  await startSend([SAMPLE_LANDLINE_CONTACT, mobileContact]);
+
+  expect(device.getState().composedMessages[0]?.phones).toEqual([
+    mobileContact.phone,
+    SAMPLE_LANDLINE_CONTACT.phone,
+  ]);
 });
 
 test('two simultaneous sends open one composer', async () => {

@@ -12,8 +12,8 @@ const notesRecord = {
   initialData: [] as string[],
 };
 
-/** Returns a phone that holds one note, and a function that starts a new process on it. */
-async function createPhoneWithNote() {
+/** Returns a device that holds one note, and a function that starts a new process on it. */
+async function createDeviceWithNote() {
   const device = createFakeDevice();
   const services = createFakeStorageServices(device);
   async function launchProcess() {
@@ -29,7 +29,7 @@ async function createPhoneWithNote() {
 }
 
 test('a record survives a restart', async () => {
-  const { launchProcess } = await createPhoneWithNote();
+  const { launchProcess } = await createDeviceWithNote();
 
   const { notes } = await launchProcess();
 
@@ -37,7 +37,7 @@ test('a record survives a restart', async () => {
 });
 
 test('concurrent updates are all kept, in call order', async () => {
-  const { notes, launchProcess } = await createPhoneWithNote();
+  const { notes, launchProcess } = await createDeviceWithNote();
 
   await Promise.all(['a', 'b', 'c'].map((note) => notes.update((data) => [...data, note])));
 
@@ -45,7 +45,7 @@ test('concurrent updates are all kept, in call order', async () => {
 });
 
 test('a failed write reports false and keeps the previous data', async () => {
-  const { device, notes } = await createPhoneWithNote();
+  const { device, notes } = await createDeviceWithNote();
   device.setState({ storageFault: 'writeFails' });
 
   expect(await notes.update(() => [])).toBe(false);
@@ -53,7 +53,7 @@ test('a failed write reports false and keeps the previous data', async () => {
 });
 
 test('updateBestEffort keeps the change in memory after a failed write', async () => {
-  const { device, notes } = await createPhoneWithNote();
+  const { device, notes } = await createDeviceWithNote();
   device.setState({ storageFault: 'writeFails' });
 
   await notes.updateBestEffort(() => ['unsaved']);
@@ -62,13 +62,13 @@ test('updateBestEffort keeps the change in memory after a failed write', async (
 });
 
 test('data that fails its schema is not written', async () => {
-  const { notes } = await createPhoneWithNote();
+  const { notes } = await createDeviceWithNote();
 
   expect(await notes.update(() => [7] as never)).toBe(false);
 });
 
 test('a record that fails to decrypt is never overwritten', async () => {
-  const { device, launchProcess } = await createPhoneWithNote();
+  const { device, launchProcess } = await createDeviceWithNote();
   const storedValues = { 'record.notes': 'Y29ycnVwdA==' };
   device.setState({ storedValues });
   const { notes } = await launchProcess();
@@ -83,14 +83,14 @@ test.each([
   ['fails its schema', { schema: z.any() }, [7]],
   ['has a later formatVersion', { formatVersion: 2 }, ['later']],
 ])('a record that %s is unreadable', async (_, definitionChanges, data) => {
-  const { storage, launchProcess } = await createPhoneWithNote();
+  const { storage, launchProcess } = await createDeviceWithNote();
   await storage.writeRecord({ ...notesRecord, ...definitionChanges }, data);
 
   expect((await launchProcess()).notes.getState().status).toBe('unreadable');
 });
 
 test('a key store that throws once loses nothing', async () => {
-  const { device, launchProcess } = await createPhoneWithNote();
+  const { device, launchProcess } = await createDeviceWithNote();
   device.setState({ storageFault: 'keyStoreFails' });
   expect((await launchProcess()).status).toBe('unreadable');
 
@@ -100,7 +100,7 @@ test('a key store that throws once loses nothing', async () => {
 });
 
 test('data without a key is reported, and no key is generated', async () => {
-  const { device, launchProcess } = await createPhoneWithNote();
+  const { device, launchProcess } = await createDeviceWithNote();
   device.setState({ encryptionKey: null });
 
   expect((await launchProcess()).status).toBe('keyLost');
@@ -108,7 +108,7 @@ test('data without a key is reported, and no key is generated', async () => {
 });
 
 test('a key without data is replaced', async () => {
-  const { device, launchProcess } = await createPhoneWithNote();
+  const { device, launchProcess } = await createDeviceWithNote();
   const previousKey = device.getState().encryptionKey;
   device.setState({ storedValues: {} });
 
@@ -117,7 +117,7 @@ test('a key without data is replaced', async () => {
 });
 
 test('deleteAll leaves neither a key nor a value', async () => {
-  const { device, storage } = await createPhoneWithNote();
+  const { device, storage } = await createDeviceWithNote();
 
   await storage.deleteAll();
 
@@ -125,7 +125,7 @@ test('deleteAll leaves neither a key nor a value', async () => {
 });
 
 test('deleteAll works on a full disk', async () => {
-  const { device, storage } = await createPhoneWithNote();
+  const { device, storage } = await createDeviceWithNote();
   device.setState({ storageFault: 'writeFails' });
 
   await storage.deleteAll();
@@ -134,7 +134,7 @@ test('deleteAll works on a full disk', async () => {
 });
 
 test('deleteAll removes the records when the key store throws', async () => {
-  const { device, storage } = await createPhoneWithNote();
+  const { device, storage } = await createDeviceWithNote();
   device.setState({ storageFault: 'keyStoreFails' });
 
   await expect(storage.deleteAll()).rejects.toThrow();
@@ -143,7 +143,7 @@ test('deleteAll removes the records when the key store throws', async () => {
 });
 
 test('deleteAll overwrites a key that the key store silently kept', async () => {
-  const { device, services, storage } = await createPhoneWithNote();
+  const { device, services, storage } = await createDeviceWithNote();
   const previousKey = device.getState().encryptionKey;
   services.keyStore.deleteKey = async () => undefined;
 
@@ -153,7 +153,7 @@ test('deleteAll overwrites a key that the key store silently kept', async () => 
 });
 
 test('a write queued during deleteAll stores nothing', async () => {
-  const { device, storage, notes } = await createPhoneWithNote();
+  const { device, storage, notes } = await createDeviceWithNote();
 
   await Promise.all([storage.deleteAll(), notes.update((data) => [...data, 'late'])]);
 
@@ -163,7 +163,7 @@ test('a write queued during deleteAll stores nothing', async () => {
 test.each(['keyStoreFails', 'removeFails'] as const)(
   'the next start finishes a deletion that stopped at %s',
   async (storageFault) => {
-    const { device, storage, launchProcess } = await createPhoneWithNote();
+    const { device, storage, launchProcess } = await createDeviceWithNote();
     device.setState({ storageFault });
     await expect(storage.deleteAll()).rejects.toThrow();
     device.setState({ storageFault: null });

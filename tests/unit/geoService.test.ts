@@ -69,8 +69,8 @@ test.each([
   ['an unknown address', 'not_found', 404, { code: 'not_found' }],
   ['missing geodata', 'unavailable', 503, { code: 'geodata_unavailable' }],
   ['a rate limit', 'unavailable', 429, { code: 'throttled' }],
-  ["a Wi-Fi portal's 404", 'unavailable', 404, '<html></html>'],
-  ["a Wi-Fi portal's page", 'unavailable', 200, '<html></html>'],
+  ["a captive portal's 404", 'unavailable', 404, '<html></html>'],
+  ["a captive portal's page", 'unavailable', 200, '<html></html>'],
   ['an out-of-range latitude', 'unavailable', 200, { ...MATCH, lat: 100 }],
 ])('geocoding reports %s as %s', async (_, error, status, body) => {
   expect(await callServer(geocodeAddress, respondWith(status, body))).toEqual({

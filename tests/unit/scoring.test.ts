@@ -35,29 +35,67 @@ const HARASSMENT = {
 } as const;
 const NON_CRITICAL_YES = answerByWeight('private', [0, 1, 2], 'yes');
 const CRITICAL_SOMETIMES = answerByWeight('private', [3], 'sometimes');
+const ALL_SOMETIMES = answerByWeight('private', [0, 1, 2, 3], 'sometimes');
 
-test.each<[number, AssessmentSetting, AnswerOverrides, number, string, string]>([
-  [1, 'private', { private_strangulation: 'sometimes' }, 1, 'low', 'urgent'],
-  [2, 'private', CRITICAL_SOMETIMES, 7, 'low', 'urgent'],
-  [3, 'private', answerByWeight('private', [0, 1, 2, 3], 'sometimes'), 12, 'medium', 'urgent'],
-  [4, 'private', { ...CONTROL, private_economic_control: 'yes' }, 7, 'low', 'low'],
-  [5, 'private', { ...CONTROL, private_escalation: 'yes' }, 8, 'medium', 'medium'],
-  [6, 'private', NON_CRITICAL_YES, 11, 'medium', 'urgent'],
-  [7, 'private', { ...NON_CRITICAL_YES, ...CRITICAL_SOMETIMES }, 18, 'high', 'high'],
-  [8, 'private', { private_economic_control: 'sometimes' }, 0, 'low', 'low'],
-  [9, 'private', { private_self_harm: 'yes' }, 0, 'low', 'urgent'],
-  [10, 'public', answerByWeight('public', [3], 'sometimes'), 6, 'low', 'urgent'],
-  [11, 'public', HARASSMENT, 7, 'low', 'low'],
-  [12, 'private', {}, 0, 'low', 'noSigns'],
-  [12, 'public', {}, 0, 'low', 'noSigns'],
-])('reference case %i (%s)', (_, setting, overrides, score, level, expectedKind) => {
-  const assessment = createSampleAssessment(setting, overrides);
-
-  expect(assessment).toMatchObject({ score, maxScore: 32, level, criticalFlag: false });
-  expect(getResultKind(assessment)).toBe(expectedKind);
+test.each(ASSESSMENT_SETTINGS)('the %s setting has 15 questions', (setting) => {
+  expect(getQuestions(setting)).toHaveLength(15);
 });
 
-describe.each(ASSESSMENT_SETTINGS)('reference case 13 (%s)', (setting) => {
+describe.each<[string, AssessmentSetting, AnswerOverrides, number, string, string]>([
+  ['no on every question', 'private', {}, 0, 'low', 'noSigns'],
+  ['no on every question', 'public', {}, 0, 'low', 'noSigns'],
+  ['sometimes on weight 1', 'private', { private_economic_control: 'sometimes' }, 0, 'low', 'low'],
+  ['yes on self-harm', 'private', { private_self_harm: 'yes' }, 0, 'low', 'urgent'],
+  ['sometimes on weight 3', 'private', { private_strangulation: 'sometimes' }, 1, 'low', 'urgent'],
+  ['sometimes on every weight 3', 'private', CRITICAL_SOMETIMES, 7, 'low', 'urgent'],
+  [
+    'sometimes on every weight 3',
+    'public',
+    answerByWeight('public', [3], 'sometimes'),
+    6,
+    'low',
+    'urgent',
+  ],
+  ['street harassment', 'public', HARASSMENT, 7, 'low', 'low'],
+  [
+    'control and money',
+    'private',
+    { ...CONTROL, private_economic_control: 'yes' },
+    7,
+    'low',
+    'low',
+  ],
+  [
+    'control and escalation',
+    'private',
+    { ...CONTROL, private_escalation: 'yes' },
+    8,
+    'medium',
+    'medium',
+  ],
+  ['yes below weight 3', 'private', NON_CRITICAL_YES, 11, 'medium', 'urgent'],
+  ['sometimes on every question', 'private', ALL_SOMETIMES, 12, 'medium', 'urgent'],
+  [
+    'the maximum without criticalFlag',
+    'private',
+    { ...NON_CRITICAL_YES, ...CRITICAL_SOMETIMES },
+    18,
+    'high',
+    'high',
+  ],
+])('%s (%s)', (_, setting, overrides, score, level, expectedKind) => {
+  const assessment = createSampleAssessment(setting, overrides);
+
+  test(`scores ${score} of 32, which is ${level}`, () => {
+    expect(assessment).toMatchObject({ score, maxScore: 32, level, criticalFlag: false });
+  });
+
+  test(`has the result kind ${expectedKind}`, () => {
+    expect(getResultKind(assessment)).toBe(expectedKind);
+  });
+});
+
+describe.each(ASSESSMENT_SETTINGS)('weight 3 (%s)', (setting) => {
   test.each(Object.keys(answerByWeight(setting, [3], 'yes')))('yes on %s forces high', (id) => {
     expect(createSampleAssessment(setting, { [id]: 'yes' })).toMatchObject({
       score: 3,

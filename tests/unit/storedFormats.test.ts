@@ -1,5 +1,6 @@
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { createFakeStorageServices } from '../../dev/fakes/fakeStorageServices';
+import { TEST_PIN } from '../../dev/samples/testPins';
 import { readDirectoryCopy } from '../../src/storage/directoryStorage';
 import { createEncryptedStorage } from '../../src/storage/encryptedStorage';
 import { alertEventsRecord } from '../../src/store/alertEventsStore';
@@ -9,7 +10,6 @@ import { contactsRecord } from '../../src/store/contactsStore';
 import { hashPin } from '../../src/store/pinHash';
 import { safetyPlanRecord } from '../../src/store/safetyPlanStore';
 import { settingsRecord } from '../../src/store/settingsStore';
-import { TEST_PIN } from '../../dev/samples/testPins';
 // Never regenerate a fixture: it stands for the data that is already on users' phones.
 import formatVersion1 from '../fixtures/storageFormatVersion1.json';
 
@@ -23,7 +23,7 @@ test.each([
   assessmentsRecord,
   assessmentDraftRecord,
   safetyPlanRecord,
-])('format version 1 of $name opens whole', async (definition) => {
+])('format version 1 of $name loads unchanged', async (definition) => {
   const storage = createEncryptedStorage(services);
   await storage.open();
 
@@ -36,6 +36,6 @@ test('a PIN stored in format version 1 still matches', async () => {
   expect(await hashPin(services.crypto, TEST_PIN, pinSalt)).toBe(pinHash);
 });
 
-test('format version 1 of the directory opens whole', async () => {
+test('format version 1 of the directory loads unchanged', async () => {
   expect(await readDirectoryCopy(services.keyValueStorage)).toEqual(expectedData.directory);
 });

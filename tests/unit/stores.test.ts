@@ -2,6 +2,12 @@ import { createFakeDirectoryService } from '../../dev/fakes/fakeDirectoryService
 import { createFakeGeoService } from '../../dev/fakes/fakeGeoService';
 import { createFakeStorageServices } from '../../dev/fakes/fakeStorageServices';
 import { createFakeSystemServices } from '../../dev/fakes/fakeSystemServices';
+import { SAMPLE_ASSESSMENTS, SAMPLE_DRAFT } from '../../dev/samples/assessments';
+import {
+  SAMPLE_ALERT_EVENTS,
+  SAMPLE_CONTACTS,
+  SAMPLE_FULL_CONTACT_LIST,
+} from '../../dev/samples/contacts';
 import { MINIMAL_DIRECTORY } from '../../dev/samples/directory';
 import { TEST_PIN } from '../../dev/samples/testPins';
 import { createScenarioDevice, type Scenario } from '../../dev/scenario';
@@ -45,4 +51,53 @@ describe('locking after the dialler did not open', () => {
   test('keeps showing 123', async () => {
     expect(await getSheetAfterLock('123')).toEqual({ kind: 'manual', phone: '123' });
   });
+});
+
+describe('deleteAllData', () => {
+  test.each([
+    'settings',
+    'contacts',
+    'alertEvents',
+    'assessments',
+    'assessmentDraft',
+    'safetyPlan',
+  ] as const)('resets %s in memory', async (name) => {
+    const stores = await createUnlockedStores({
+      pin: TEST_PIN,
+      contacts: SAMPLE_CONTACTS,
+      alertEvents: SAMPLE_ALERT_EVENTS,
+      assessments: SAMPLE_ASSESSMENTS,
+      assessmentDraft: SAMPLE_DRAFT,
+      safetyPlan: ['attack_exit'],
+    });
+
+    await stores.deleteAllData();
+
+    expect(stores[name].getState().data).toEqual(stores[name].getInitialState().data);
+  });
+
+  test('resolves to false when a value cannot be removed', async () => {
+    const stores = await createUnlockedStores({ device: { storageFault: 'removeFails' } });
+
+    expect(await stores.deleteAllData()).toBe(false);
+  });
+});
+
+test.each(['deleteAllData', 'clearTransientState'] as const)(
+  '%s discards a typed address',
+  async (action) => {
+    const stores = await createUnlockedStores();
+    await stores.geo.searchAddress('kennedy');
+
+    await stores[action]();
+
+    expect(stores.geo.getState().origin).toBeNull();
+  },
+);
+
+test('addContact refuses an eleventh contact', async () => {
+  const { contacts } = await createUnlockedStores({ contacts: SAMPLE_FULL_CONTACT_LIST });
+  const details = { name: 'Rosa', phone: '+573000000020', relationship: null };
+
+  expect(await contacts.addContact(details)).toBe(false);
 });
