@@ -11,6 +11,7 @@ import { DevicePanel } from './preview/DevicePanel';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { loadPreviewDevice, savePreviewDevice } from './preview/previewDevice';
 import { createPreviewServices } from './preview/previewServices';
+import { TextScaler } from './preview/TextScaler';
 import { createScenarioDevice } from './scenario';
 
 const DEVELOPMENT_API_URL = 'http://localhost:8000';
@@ -34,9 +35,12 @@ window.addEventListener('pagehide', () => savePreviewDevice(window.fakeDevice));
 function Preview(): ReactNode {
   const { index, device, services } = useLaunch();
   return (
-    <PhoneFrame panel={<DevicePanel device={device} />}>
-      <App key={index} services={services} />
-    </PhoneFrame>
+    <>
+      <PhoneFrame panel={<DevicePanel device={device} />}>
+        <App key={index} services={services} />
+      </PhoneFrame>
+      <TextScaler device={device} />
+    </>
   );
 }
 

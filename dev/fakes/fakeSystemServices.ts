@@ -4,6 +4,7 @@ import type { FakeDevice } from './fakeDevice';
 type SystemState = {
   operatingSystem: Services['operatingSystem'];
   deviceLanguageCode: string;
+  fontScale: number;
   lifecycleState: LifecycleState;
   isConnected: boolean;
   canOpenUrls: boolean;
@@ -17,6 +18,7 @@ type SystemState = {
 export const INITIAL_SYSTEM_STATE: SystemState = {
   operatingSystem: 'android',
   deviceLanguageCode: 'es',
+  fontScale: 1,
   lifecycleState: 'active',
   isConnected: true,
   canOpenUrls: true,
@@ -49,11 +51,12 @@ export function createFakeBackButton(): FakeBackButton {
 
 type SystemServices = Pick<
   Services,
-  'lifecycle' | 'linking' | 'network' | 'screenProtection' | 'playHapticImpact'
+  'display' | 'lifecycle' | 'linking' | 'network' | 'screenProtection' | 'playHapticImpact'
 >;
 
 export function createFakeSystemServices(device: FakeDevice): SystemServices {
   return {
+    display: { getFontScale: () => device.getState().fontScale, subscribe: device.subscribe },
     lifecycle: {
       getState: () => device.getState().lifecycleState,
       subscribe: (listener) =>

@@ -17,6 +17,7 @@ const SAMPLE_SCENARIO = {
 
 const CONTROLS: Control[] = [
   ['App state', 'lifecycleState', ['active', 'inactive', 'background']],
+  ['Font scale', 'fontScale', [1, 1.3, 2]],
   ['Connected', 'isConnected', [true, false]],
   ['Can place calls', 'canOpenUrls', [true, false]],
   ['Location permission', 'locationPermission', ['undetermined', 'granted', 'denied', 'blocked']],

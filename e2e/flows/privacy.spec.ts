@@ -75,7 +75,7 @@ test('Quick Exit takes one tap when scrolled down, on a small phone with 200% te
 }) => {
   await app.launchApp();
   await app.pressControl('Líneas de ayuda');
-  await applyDisplay(app.page, { name: 'small', width: 320, height: 568, fontScale: 2 });
+  await applyDisplay(app, { name: 'small', width: 320, height: 568, fontScale: 2 });
   await app.scrollToText('Línea 155');
 
   await expect(app.getControl('Salir')).toBeInViewport({ ratio: 1 });

@@ -29,7 +29,7 @@ export function defineState(name: string, reachState: (app: PreviewApp) => Promi
       expect(await findSeriousViolations(page)).toEqual([]);
     }
     for (const display of displays) {
-      await applyDisplay(page, display);
+      await applyDisplay(app, display);
       await page.waitForTimeout(LAYOUT_DURATION_MS);
       await app.restoreScrollTarget();
       await page.screenshot({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useUsableHeight } from '../hooks/useUsableHeight';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { StateArtwork } from './artwork/StateArtwork';
@@ -19,8 +19,6 @@ type Props = {
   isArtworkOptional?: boolean;
 };
 
-const MIN_HEIGHT_FOR_OPTIONAL_ARTWORK = 620;
-
 export function EmptyState({
   icon,
   title,
@@ -29,7 +27,7 @@ export function EmptyState({
   isError,
   isArtworkOptional = isError,
 }: Props): ReactNode {
-  const hidesArtwork = useUsableHeight() < MIN_HEIGHT_FOR_OPTIONAL_ARTWORK && isArtworkOptional;
+  const hidesArtwork = useSizeClasses().isShort && isArtworkOptional;
   return (
     <View style={styles.container}>
       {hidesArtwork ? (

@@ -24,6 +24,12 @@ export interface BackButtonService {
   subscribe(listener: () => void): Unsubscribe;
 }
 
+export interface DisplayService {
+  getFontScale(): number;
+  /** Calls `listener` whenever the font scale may have changed. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface LinkingService {
   /** Rejects when no app handles `url`, and on iOS when the call prompt is cancelled. */
   openUrl(url: string): Promise<void>;
@@ -46,6 +52,7 @@ export interface Services extends StorageServices {
   backButton: BackButtonService;
   contactPicker: ContactPickerService;
   directory: DirectoryService;
+  display: DisplayService;
   geo: GeoService;
   lifecycle: LifecycleService;
   linking: LinkingService;

@@ -20,7 +20,7 @@ import { Section } from '../components/Section';
 import type { Assessment } from '../domain/assessment';
 import { findPreviousAssessment } from '../domain/assessmentHistory';
 import { useStores } from '../hooks/useAppContext';
-import { useIsCompactHeight } from '../hooks/useUsableHeight';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 import { spacing } from '../theme';
 
 const ROW_BATCH_SIZE = 4;
@@ -33,7 +33,7 @@ export function AssessmentListScreen(): ReactNode {
   const { status, data: history } = useStore(assessments);
   const { status: draftStatus, data: draft } = useStore(assessmentDraft);
   const [assessmentToDelete, setAssessmentToDelete] = useState<Assessment | null>(null);
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   const hasHistory = history.length > 0;
   const isEmpty = status === 'ready' && !hasHistory && draft === null;
   const newCheckButton: ButtonProps = {

@@ -18,11 +18,9 @@ import { useStores } from '../hooks/useAppContext';
 import { useAppName } from '../hooks/useAppName';
 import { useCurrentTimeMs } from '../hooks/useCurrentTime';
 import { useHomeText } from '../hooks/useHomeText';
-import { useUsableHeight } from '../hooks/useUsableHeight';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 
 const GREETING_REFRESH_INTERVAL_MS = 10 * 60_000;
-/** Below this usable height, the greeting would push the tiles off the screen. */
-const MIN_HEIGHT_FOR_GREETING = 580;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation(['common', 'home']);
@@ -30,7 +28,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const contactCount = useStore(useStores().contacts, (state) => state.data.length);
   const dayPeriod = getDayPeriod(useCurrentTimeMs(GREETING_REFRESH_INTERVAL_MS));
-  const showsGreeting = useUsableHeight() >= MIN_HEIGHT_FOR_GREETING;
+  const showsGreeting = !useSizeClasses().isShort;
 
   return (
     <Screen

@@ -11,13 +11,13 @@ import { PinVerification } from '../components/pin/PinVerification';
 import { CoveredContext } from '../hooks/useAnnouncement';
 import { useServices, useStores } from '../hooks/useAppContext';
 import { useBackButton } from '../hooks/useBackButton';
-import { useIsCompactHeight } from '../hooks/useUsableHeight';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation('lock');
   const { lifecycle } = useServices();
   const { session } = useStores();
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   const [isAlertOpen, setIsAlertOpen] = useState(false);
   const [isForgottenPinOpen, setIsForgottenPinOpen] = useState(false);
 

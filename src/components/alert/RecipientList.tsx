@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Contact } from '../../domain/contact';
+import { useUsableHeight } from '../../hooks/useUsableHeight';
 import { ContactRow } from '../contacts/ContactRow';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
 const CONTACT_ROW_HEIGHT = 68;
 /** The header, the message and the footer. */
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 436;
 
 type Props = { contacts: Contact[]; isOnLockScreen: boolean };
 
 /** One row per contact, or one summary row when the rows would push the message off the screen. */
 export function RecipientList({ contacts, isOnLockScreen }: Props): ReactNode {
   const { t } = useTranslation('alert');
-  const { fontScale } = useWindowDimensions();
-  const availableHeight = useSafeAreaFrame().height / fontScale - RESERVED_HEIGHT;
+  const availableHeight = useUsableHeight() - RESERVED_HEIGHT;
 
   if (isOnLockScreen || contacts.length * CONTACT_ROW_HEIGHT > availableHeight) {
     return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AssessmentSetting } from '../../domain/assessment';
 import { getQuestions } from '../../domain/questions';
-import { useIsCompactHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Footnote } from '../Footnote';
@@ -16,7 +16,7 @@ type Props = { setting: AssessmentSetting; onBack(): void; onStart(): void };
 
 export function Introduction({ setting, onBack, onStart }: Props): ReactNode {
   const { t } = useTranslation(['assessment', 'result']);
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   const questionCount = getQuestions(setting).length;
   return (
     <Screen

@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isSingleEventQuestion, type Question, type QuestionSubject } from '../../domain/questions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -16,8 +16,6 @@ import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 import { HelplineText } from './HelplineText';
 
-/** Below this height, the longest question needs smaller type to fit above its options. */
-const MIN_HEIGHT_FOR_FULL_CARD = 660;
 const FADE_START_OPACITY = 0.3;
 const FADE_CONFIG = { duration: 160 };
 
@@ -37,7 +35,7 @@ const SUBJECT_ICONS: Record<QuestionSubject, IconName> = {
 export function QuestionCard({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation(['assessment', 'questions']);
   const [isReasonOpen, setIsReasonOpen] = useState(false);
-  const isCompact = useSafeAreaFrame().height < MIN_HEIGHT_FOR_FULL_CARD;
+  const { isShort } = useSizeClasses();
   const text = t(`questions:${question.id}.text`);
   useAnnouncement(text);
 
@@ -49,11 +47,11 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
 
   return (
     <Animated.View style={{ opacity }}>
-      <Card style={isCompact ? styles.compactCard : styles.card}>
-        {!isCompact && (
+      <Card style={isShort ? styles.shortCard : styles.card}>
+        {!isShort && (
           <Tag icon={SUBJECT_ICONS[question.subject]} label={t(`subjects.${question.subject}`)} />
         )}
-        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'}>
+        <AppText role="heading" variant={isShort ? 'subheading' : 'heading'}>
           {text}
         </AppText>
         {isSingleEventQuestion(question) && (
@@ -61,7 +59,7 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
             {t('question.singleEventHint')}
           </AppText>
         )}
-        <AppText variant={isCompact ? 'caption' : 'body'} color="textBody">
+        <AppText variant={isShort ? 'caption' : 'body'} color="textBody">
           {t('question.example', { example: t(`questions:${question.id}.example`) })}
         </AppText>
         <Touchable
@@ -94,7 +92,7 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xl, paddingBottom: spacing.sm },
-  compactCard: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
+  shortCard: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0 },
   reasonButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { AnswerValue } from '../../domain/assessment';
 import type { Question } from '../../domain/questions';
-import { useIsCompactHeight } from '../../hooks/useUsableHeight';
-import { MAX_CHROME_FONT_SCALE, spacing } from '../../theme';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { AnswerOptions } from './AnswerOptions';
@@ -39,9 +39,9 @@ export function QuestionStep({
 }: Props): ReactNode {
   const { t } = useTranslation('assessment');
   const scrollRef = useRef<ScrollView>(null);
-  const { fontScale } = useWindowDimensions();
-  // On a short screen the options join the fixed footer, unless large text would make it too tall.
-  const isCompact = useIsCompactHeight() && fontScale <= MAX_CHROME_FONT_SCALE;
+  const { isCompact, hasLargeText } = useSizeClasses();
+  // On a small screen the options join the fixed footer, unless large text would make it too tall.
+  const hasOptionsInFooter = isCompact && !hasLargeText;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -51,13 +51,13 @@ export function QuestionStep({
     <AnswerOptions
       question={question}
       selectedValue={selectedValue}
-      isCompact={isCompact}
+      isCompact={hasOptionsInFooter}
       onSelect={onSelect}
     />
   );
   const footer = (
     <>
-      {isCompact && options}
+      {hasOptionsInFooter && options}
       <View style={styles.buttons}>
         <Button
           variant="outlined"
@@ -83,7 +83,7 @@ export function QuestionStep({
         onSaveDraft={onSaveDraft}
       />
       <QuestionCard question={question} />
-      {!isCompact && options}
+      {!hasOptionsInFooter && options}
     </Screen>
   );
 }

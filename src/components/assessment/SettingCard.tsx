@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AssessmentSetting } from '../../domain/assessment';
-import { useIsCompactHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -20,7 +20,7 @@ const SETTING_ICONS: Record<AssessmentSetting, IconName> = {
 
 export function SettingCard({ setting, onPress }: Props): ReactNode {
   const { t } = useTranslation('assessment');
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   return (
     <Card onPress={onPress} style={styles.card}>
       {!isCompact && <SettingArtwork setting={setting} />}

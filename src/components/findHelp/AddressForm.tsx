@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MAX_ADDRESS_LENGTH } from '../../domain/origin';
 import { useStores } from '../../hooks/useAppContext';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -13,15 +13,13 @@ import { SearchField } from '../SearchField';
 
 type Props = { address: string; onChangeAddress(address: string): void };
 
-const MIN_WIDTH_FOR_LOCATE_LABEL = 360;
-
 function LocateButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation('findHelp');
   const label = t('origin.locate');
-  return useSafeAreaFrame().width >= MIN_WIDTH_FOR_LOCATE_LABEL ? (
-    <Chip icon="navigate" label={label} onPress={onPress} />
-  ) : (
+  return useSizeClasses().isNarrow ? (
     <IconButton icon="navigate" variant="tonal" label={label} onPress={onPress} />
+  ) : (
+    <Chip icon="navigate" label={label} onPress={onPress} />
   );
 }
 

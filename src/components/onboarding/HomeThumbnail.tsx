@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { gradients, makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 export function HomeThumbnail({ isDiscreet }: { isDiscreet: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   return (
     <View aria-hidden testID="chrome" style={styles.thumbnail}>
       <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>

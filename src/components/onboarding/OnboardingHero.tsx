@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsCompactHeight, useUsableHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { makeStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { DawnArtwork } from './DawnArtwork';
 
 type Props = { title: string; message: string; stepIndex: number; stepCount: number };
 
-const MIN_HEIGHT_FOR_ARTWORK = 650;
-
 export function OnboardingHero({ title, message, stepIndex, stepCount }: Props): ReactNode {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
-  const isCompact = useIsCompactHeight();
-  const showsArtwork = useUsableHeight() >= MIN_HEIGHT_FOR_ARTWORK;
+  const { isCompact, isShort } = useSizeClasses();
   const progressLabel = t('progress', { stepNumber: stepIndex + 1, stepCount });
   useAnnouncement(`${progressLabel}. ${title}`);
   return (
@@ -34,7 +31,7 @@ export function OnboardingHero({ title, message, stepIndex, stepCount }: Props):
           {message}
         </AppText>
       </View>
-      {showsArtwork && <DawnArtwork progress={stepIndex / (stepCount - 1)} />}
+      {!isShort && <DawnArtwork progress={stepIndex / (stepCount - 1)} />}
     </>
   );
 }

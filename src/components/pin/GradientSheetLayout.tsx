@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsCompactHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { gradients, makeStyles, radii, spacing } from '../../theme';
 import { headerRowStyle } from '../ScreenHeader';
 
@@ -29,7 +29,7 @@ export function GradientSheetLayout({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactHeight();
+  const { isCompact } = useSizeClasses();
   const gutter = isCompact ? spacing.lg : spacing.xxl;
   return (
     <View style={styles.screen}>

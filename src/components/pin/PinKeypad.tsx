@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsCompactHeight, useUsableHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
+import { useUsableHeight } from '../../hooks/useUsableHeight';
 import { makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -53,7 +54,7 @@ export function PinKeypad({
 }: Props): ReactNode {
   const { t } = useTranslation('lock');
   const styles = useStyles();
-  const gap = useIsCompactHeight() ? spacing.sm : spacing.md;
+  const gap = useSizeClasses().isCompact ? spacing.sm : spacing.md;
   const keyHeight = Math.min(useUsableHeight() * KEY_HEIGHT_RATIO, MAX_KEY_HEIGHT);
   const rowStyle = [styles.row, { gap, minHeight: Math.max(keyHeight, sizes.touchTarget) }];
 

@@ -2,25 +2,22 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsCompactHeight, useUsableHeight } from '../../hooks/useUsableHeight';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { makeStyles, MAX_CHROME_FONT_SCALE, radii, spacing, typography } from '../../theme';
 import { AppText } from '../AppText';
 import { BrandMark } from '../artwork/BrandMark';
 
 type Props = PropsWithChildren<{ title: string; message?: string; error?: string }>;
 
-const MIN_HEIGHT_FOR_MARK = 590;
-
 /** The text above the keypad. `children` is the dots or the countdown; `error` replaces `message`. */
 export function PinPrompt({ title, message, error, children }: Props): ReactNode {
   const styles = useStyles();
-  const isCompact = useIsCompactHeight();
-  const showsMark = useUsableHeight() >= MIN_HEIGHT_FOR_MARK;
+  const { isCompact, isShort } = useSizeClasses();
   useAnnouncement(error ?? [title, message].filter(Boolean).join('. '));
   return (
     <View style={styles.prompt}>
       <View testID="chrome" style={styles.heading}>
-        {showsMark && <BrandMark size={64} color="onBrand" />}
+        {!isShort && <BrandMark size={64} color="onBrand" />}
         <AppText
           role="heading"
           variant={isCompact ? 'heading' : 'title'}

@@ -2,22 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { SituationId } from '../../domain/situation';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { SITUATION_ICONS } from './rightsIcons';
 
-/** On a narrower screen, two labels fit side by side only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export function SituationGrid({ situationIds }: { situationIds: SituationId[] }): ReactNode {
   const { t } = useTranslation('rights');
   const navigation = useNavigation();
-  const showsIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICONS;
+  const { isNarrow } = useSizeClasses();
   return (
     <View style={styles.grid}>
       {situationIds.map((situationId) => {
@@ -29,7 +26,7 @@ export function SituationGrid({ situationIds }: { situationIds: SituationId[] })
               accessibilityLabel={label.replace('\n', ' ')}
               style={styles.tile}
             >
-              {showsIcons && <Icon name={SITUATION_ICONS[situationId]} />}
+              {!isNarrow && <Icon name={SITUATION_ICONS[situationId]} />}
               <AppText variant="control" style={styles.label}>
                 {label}
               </AppText>

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { RightsTopic } from '../../domain/directory';
 import { INTRODUCTORY_TOPIC_ID } from '../../domain/rightsTopic';
 import { getAvailableSituationIds } from '../../domain/situation';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { makeStyles, radii, spacing } from '../../theme';
 import { OutdatedDirectoryNotice } from '../directory/OutdatedDirectoryNotice';
 import { HeroCard } from '../HeroCard';
@@ -18,15 +18,12 @@ import { TopicRow } from './TopicRow';
 type Props = { topics: RightsTopic[]; onOpenTopic(topicId: string): void };
 
 const INITIAL_ROW_COUNT = 5;
-/** Below this height, the introduction card would push the situations off the screen. */
-const MIN_HEIGHT_FOR_INTRODUCTION = 640;
 
 function TopicListHeader({ topics, onOpenTopic }: Props): ReactNode {
   const { t } = useTranslation('rights');
   const situationIds = getAvailableSituationIds(topics);
-  const showsIntroduction =
-    useSafeAreaFrame().height >= MIN_HEIGHT_FOR_INTRODUCTION &&
-    topics.some(({ id }) => id === INTRODUCTORY_TOPIC_ID);
+  const { isShort } = useSizeClasses();
+  const showsIntroduction = !isShort && topics.some(({ id }) => id === INTRODUCTORY_TOPIC_ID);
   return (
     <View style={useStyles().header}>
       <OutdatedDirectoryNotice />

@@ -18,6 +18,7 @@ import { storageServices } from './storageServices';
 import {
   backButton,
   createNetworkService,
+  display,
   lifecycle,
   linking,
   screenProtection,
@@ -51,6 +52,7 @@ export function createDeviceServices(): Services {
     backButton,
     contactPicker,
     directory: createDirectoryService(httpClient),
+    display,
     geo: createGeoService(httpClient),
     lifecycle,
     linking,

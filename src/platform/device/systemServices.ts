@@ -1,10 +1,11 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import * as Linking from 'expo-linking';
 import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, BackHandler, Platform, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, Dimensions, Platform, type AppStateStatus } from 'react-native';
 
 import type {
   BackButtonService,
+  DisplayService,
   LifecycleService,
   LifecycleState,
   LinkingService,
@@ -35,6 +36,14 @@ export const backButton: BackButtonService = {
       listener();
       return true;
     });
+    return () => subscription.remove();
+  },
+};
+
+export const display: DisplayService = {
+  getFontScale: () => Dimensions.get('window').fontScale,
+  subscribe(listener) {
+    const subscription = Dimensions.addEventListener('change', listener);
     return () => subscription.remove();
   },
 };
