@@ -78,12 +78,12 @@ def _format_days(days: list[str], vocabulary: Vocabulary) -> str:
 def _format_time_range(period: OpeningPeriod, vocabulary: Vocabulary) -> str:
     if (period["opens"], period["closes"]) == (START_OF_DAY, END_OF_DAY):
         return vocabulary.all_day
-    opens = _format_time(period["opens"], vocabulary)
-    closes = _format_time(period["closes"], vocabulary)
+    opens = _format_time(period["opens"])
+    closes = _format_time(period["closes"])
     return f"{opens} {vocabulary.range_word} {closes}"
 
 
-def _format_time(time: str, vocabulary: Vocabulary) -> str:
+def _format_time(time: str) -> str:
     hour_text, minutes = time.split(":")
     hour = int(hour_text) % 24
     suffix = "a.m." if hour < 12 else "p.m."

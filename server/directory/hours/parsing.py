@@ -1,7 +1,7 @@
 """Parses opening hours typed in Spanish, such as `Lunes a viernes de 7:00 a. m. a 4:00 p. m.`."""
 
 import re
-import unicodedata
+from itertools import combinations
 
 from directory.hours.periods import (
     ALL_DAYS,
@@ -11,6 +11,7 @@ from directory.hours.periods import (
     WEEKDAYS,
     OpeningPeriod,
 )
+from geocoding.text import fold_text
 
 EXAMPLES = "'24 horas' or 'Lunes a viernes de 7:00 a. m. a 4:00 p. m.; sábados de 8 a. m. a 12 m.'"
 WEEKDAY_PREFIXES = ["lun", "mar", "mie", "jue", "vie", "sab", "dom"]
@@ -35,20 +36,40 @@ def parse_hours(text: str) -> list[OpeningPeriod]:
     if not re.fullmatch(rf"{SCHEDULE}(?: {SCHEDULE})*", normalized):
         raise ValueError(f"Cannot parse {text!r}. Expected a form such as {EXAMPLES}.")
 
-    return [
+    periods = [
         _parse_period(days, time_range)
         for days, time_ranges in re.findall(SCHEDULE, normalized)
         for time_range in re.findall(TIME_RANGE, time_ranges)
     ]
+    _check_overlaps(periods)
+    return _add_implied_holidays(periods)
 
 
 def _normalize_text(text: str) -> str:
     """Turns `Sábados, de 8:00 A. M. - 12 m.` into `sabados 8:00am a 12m`."""
-    text = re.sub(r"[-–—]|\bhasta\b", " a ", text.lower())
-    text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+    text = re.sub(r"[-‐–—−]|\bhasta\b", " a ", fold_text(text))
     text = re.sub(r"(?<=\d)\s*([ap]?)\.?\s*m\b", r"\1m", text)
     text = re.sub(r"[.,;|]|(?<!\d):|\b(?:de|desde|las?|y)\b", " ", text)
     return " ".join(text.split())
+
+
+def _check_overlaps(periods: list[OpeningPeriod]) -> None:
+    """Rejects an exception such as `todos los dias 24 horas; domingos 8am a 12m`."""
+    for first, second in combinations(periods, 2):
+        shared_days = [day for day in first["days"] if day in second["days"]]
+        if shared_days and first["opens"] < second["closes"] and second["opens"] < first["closes"]:
+            raise ValueError(
+                f"Two periods overlap on {', '.join(shared_days)}. Name each day in one schedule."
+            )
+
+
+def _add_implied_holidays(periods: list[OpeningPeriod]) -> list[OpeningPeriod]:
+    """A period of all seven weekdays covers public holidays, unless they have their own hours."""
+    if any(HOLIDAY in period["days"] for period in periods):
+        return periods
+    return [
+        {**period, "days": ALL_DAYS} if period["days"] == WEEKDAYS else period for period in periods
+    ]
 
 
 def _parse_period(days: str, time_range: str) -> OpeningPeriod:
@@ -57,10 +78,7 @@ def _parse_period(days: str, time_range: str) -> OpeningPeriod:
 
 
 def _parse_days(text: str) -> list[str]:
-    """A schedule that covers all seven weekdays also covers public holidays."""
     days = {day for group in re.findall(DAY_GROUP, text) for day in _parse_day_group(group)}
-    if days.issuperset(WEEKDAYS):
-        days.add(HOLIDAY)
     return sorted(days, key=ALL_DAYS.index)
 
 

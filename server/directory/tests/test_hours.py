@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from directory.hours.formatting import ENGLISH, SPANISH, format_hours
 from directory.hours.parsing import parse_hours
-from directory.hours.periods import ALL_DAYS
+from directory.hours.periods import ALL_DAYS, WEEKDAYS
 
 MONDAY_TO_FRIDAY = ["mon", "tue", "wed", "thu", "fri"]
 
@@ -16,19 +16,20 @@ MONDAY_TO_FRIDAY = ["mon", "tue", "wed", "thu", "fri"]
         "LUNES A VIERNES 7:00 AM - 4:30 PM",
         "De lunes a viernes, desde las 7 a.m. hasta las 4:30 p.m.",
         "lun-vie: 07:00–16:30",
+        "lunes \N{NON-BREAKING HYPHEN} viernes 7:00 a 16:30",
         "7am a 4:30pm, lunes a viernes",
         "lunes, martes, miércoles, jueves y viernes 7 a 16:30",
         "Lunes a viernes, 7:00\xa0a.\xa0m. a 4:30\xa0p.\xa0m.",
     ],
 )
-def test_parses_office_hours_however_they_are_typed(text):
+def test_parses_each_spelling_of_one_schedule(text):
     assert parse_hours(text) == [{"days": MONDAY_TO_FRIDAY, "opens": "07:00", "closes": "16:30"}]
 
 
 @pytest.mark.parametrize(
     "text", ["24 horas", "Todos los días, las 24 horas", "24 horas - lunes a domingo", "24/7"]
 )
-def test_round_the_clock_hours_include_holidays(text):
+def test_24_hour_daily_schedule_includes_holidays(text):
     assert parse_hours(text) == [{"days": ALL_DAYS, "opens": "00:00", "closes": "24:00"}]
 
 
@@ -36,6 +37,13 @@ def test_each_schedule_keeps_its_own_days():
     assert parse_hours("lunes a viernes 7am a 4pm, sábados y festivos 8am a 12 m.") == [
         {"days": MONDAY_TO_FRIDAY, "opens": "07:00", "closes": "16:00"},
         {"days": ["sat", "holiday"], "opens": "08:00", "closes": "12:00"},
+    ]
+
+
+def test_holiday_hours_replace_the_daily_hours():
+    assert parse_hours("todos los días 7am a 11pm; festivos 8am a 12 m.") == [
+        {"days": WEEKDAYS, "opens": "07:00", "closes": "23:00"},
+        {"days": ["holiday"], "opens": "08:00", "closes": "12:00"},
     ]
 
 
@@ -64,9 +72,11 @@ def test_closing_at_midnight_is_the_end_of_the_day():
         ("lunes de 7:00 a 25:00", "not a valid time"),
         ("7:00 a. m. a 4:00 p. m.", "Cannot parse"),
         ("todos los días 24 horas excepto festivos", "Cannot parse"),
+        ("lunes → viernes 7am a 4pm", "Cannot parse"),
+        ("todos los días 24 horas; domingos 8am a 12 m.", "overlap on sun"),
     ],
 )
-def test_rejects_unclear_hours_with_the_cause(text, expected_cause):
+def test_rejects_invalid_hours_with_the_cause(text, expected_cause):
     with pytest.raises(ValueError, match=expected_cause):
         parse_hours(text)
 
