@@ -1,7 +1,11 @@
 """Database helpers for management commands."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import psycopg
-from django.db import OperationalError, connection
+from django.core.management import CommandError
+from django.db import DatabaseError, OperationalError, connection
 from psycopg import sql
 
 
@@ -26,5 +30,16 @@ def create_database_if_missing() -> None:
 
 def describe_database_error(error: Exception) -> str:
     """Returns one line that names `DATABASE_URL` and the cause, without the password."""
+    if isinstance(error.__cause__, psycopg.errors.UndefinedTable):
+        return "The database in DATABASE_URL is not migrated. Run the migrate command."
     reason = str(error).partition("\n")[0]
     return f"Cannot use the database in DATABASE_URL: {reason}"
+
+
+@contextmanager
+def translate_database_errors() -> Iterator[None]:
+    """Raises a database error as a `CommandError`, which is printed without a traceback."""
+    try:
+        yield
+    except (psycopg.Error, DatabaseError) as error:
+        raise CommandError(describe_database_error(error)) from error

@@ -23,8 +23,9 @@ ALLOWED_HOSTS = env.list(
 CONTENT_DIRECTORY = BASE_DIR / "content"
 # How long a worker may serve the previous directory after an import.
 DIRECTORY_POLL_INTERVAL_S = 1
-ROUTING_TILES_DIRECTORY = Path(
-    env.str("ROUTING_TILES_DIRECTORY", default=str(BASE_DIR / "var" / "tiles"))
+# A relative path starts at server/, because the import and gunicorn run in different directories.
+ROUTING_TILES_DIRECTORY: Path = BASE_DIR / (
+    env.str("ROUTING_TILES_DIRECTORY", default="") or "var/tiles"
 )
 # Requests to /geocode and /route per client address and worker process. Empty disables the limit.
 RATE_LIMIT: str = env.str("RATE_LIMIT", default="" if DEBUG else "600/minute")

@@ -7,6 +7,7 @@ from functools import lru_cache
 
 from django.conf import settings
 from django.core.cache import cache
+from django.core.management import CommandError
 from django.db import transaction
 from django.utils import timezone
 
@@ -18,10 +19,6 @@ MAX_REMOVED_FRACTION = 1 / 5
 
 # A publication's `version` and `updated_at`.
 type Revision = tuple[str, datetime]
-
-
-class ExcessiveRemovalError(Exception):
-    pass
 
 
 @transaction.atomic
@@ -82,7 +79,7 @@ def _check_removals(changes: Changes) -> None:
     institutions = changes["institutions"]
     removed_count = len(institutions.removed_ids)
     if removed_count > institutions.previous_count * MAX_REMOVED_FRACTION:
-        raise ExcessiveRemovalError(
+        raise CommandError(
             f"The import removes {removed_count} of {institutions.previous_count} institutions, "
             "over a fifth. Pass --allow-removals if that is intended."
         )

@@ -53,6 +53,12 @@ def test_an_invalid_rate_limit_fails_at_startup():
     assert "RATE_LIMIT is '600'" in result.stderr
 
 
+def test_a_relative_tiles_directory_starts_at_the_server_directory():
+    result = run_manage("diffsettings", ROUTING_TILES_DIRECTORY="tiles")
+
+    assert f"ROUTING_TILES_DIRECTORY = {settings.BASE_DIR / 'tiles'!r}" in result.stdout
+
+
 def test_prepare_database_creates_migrates_and_imports(missing_database_url):
     result = run_manage("prepare_database", DATABASE_URL=missing_database_url)
 
@@ -60,13 +66,28 @@ def test_prepare_database_creates_migrates_and_imports(missing_database_url):
     assert "Published version" in result.stdout
 
 
-def test_an_unreachable_database_gives_one_line_that_names_the_variable(unreachable_database_url):
-    result = run_manage("prepare_database", DATABASE_URL=unreachable_database_url)
+@pytest.mark.parametrize(
+    "command",
+    [
+        "prepare_database",
+        "import_content content",
+        "import_geodata --osm city.osm.pbf --gtfs city.zip",
+        "check_institution_addresses",
+    ],
+)
+def test_an_unreachable_database_gives_a_one_line_error(unreachable_database_url, command):
+    result = run_manage(*command.split(), DATABASE_URL=unreachable_database_url)
 
     [line] = result.stderr.splitlines()
     assert result.returncode == 1
     assert "DATABASE_URL" in line
-    assert "secret" not in line
+
+
+def test_a_database_error_omits_the_password(unreachable_database_url):
+    result = run_manage("prepare_database", DATABASE_URL=unreachable_database_url)
+
+    assert result.returncode == 1
+    assert "secret" not in result.stderr
 
 
 def test_a_dry_run_needs_no_database(unreachable_database_url):

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 
 import pytest
 from django.core.management import CommandError
-from django.db import DatabaseError
+from django.db import DatabaseError, connection
 
 from directory.models import Publication
 from directory.tests.sample_content import AREA_ROW, run_command, write_csv, write_institutions
@@ -57,6 +57,20 @@ def test_prints_what_was_added_changed_and_removed(content_directory):
         "  changed comisaria-1: phone",
         "  removed comisaria-5",
     ]
+
+
+def test_prints_the_target_database(content_directory):
+    output = run_command("import_content", content_directory)
+
+    assert f"to database {connection.settings_dict['NAME']} on " in output
+
+
+def test_an_unmigrated_database_gives_an_error_that_names_the_command(content_directory):
+    with connection.schema_editor() as schema_editor:
+        schema_editor.delete_model(Publication)
+
+    with pytest.raises(CommandError, match="Run the migrate command"):
+        run_command("import_content", content_directory)
 
 
 def test_an_invalid_file_leaves_the_directory_unchanged(

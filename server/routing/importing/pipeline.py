@@ -6,6 +6,8 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
+from django.db import connection
+
 from geocoding.importer import import_geocoder_data
 from geocoding.status import get_geocoder_status
 from routing import tile_store
@@ -64,6 +66,9 @@ def import_geodata(
 def _import_geocoder_tables(
     osm_path: Path, gtfs_path: Path, report_progress: Callable[[str], None]
 ) -> None:
+    # PostgreSQL or a firewall may have dropped the connection while it was idle during a build.
+    if not connection.is_usable():
+        connection.close()
     try:
         import_geocoder_data(osm_path, gtfs_path, report_progress)
     except ValueError as error:

@@ -4,19 +4,14 @@ from io import TextIOWrapper
 from pathlib import Path
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError
-from django.db import DatabaseError, transaction
+from django.core.management.base import BaseCommand
+from django.db import DatabaseError, connection, transaction
 
-from config.database import describe_database_error
+from config.database import describe_database_error, translate_database_errors
 from directory.changes import format_changes
 from directory.document import compute_version, get_latest_source_time, render_directory
 from directory.importing.loader import Content, load_content
-from directory.publishing import (
-    ExcessiveRemovalError,
-    compare_with_publication,
-    get_publication,
-    publish_directory,
-)
+from directory.publishing import compare_with_publication, get_publication, publish_directory
 from geocoding.areas import replace_areas
 
 
@@ -56,17 +51,16 @@ class Command(BaseCommand):
         self.stderr.write(report, style_func=str)
 
     def publish_content(self, content: Content, allow_removals: bool) -> None:
-        try:
-            with transaction.atomic():
-                changes = publish_directory(content.directory, allow_removals=allow_removals)
-                if content.areas is not None:
-                    replace_areas(content.areas)
-        except ExcessiveRemovalError as error:
-            raise CommandError(error) from error
-        except DatabaseError as error:
-            raise CommandError(describe_database_error(error)) from error
+        with translate_database_errors(), transaction.atomic():
+            changes = publish_directory(content.directory, allow_removals=allow_removals)
+            if content.areas is not None:
+                replace_areas(content.areas)
 
         self.stdout.write(format_changes(changes))
         if content.areas is not None:
             self.stdout.write(f"neighborhoods: {len(content.areas)} imported")
-        self.stdout.write(f"Published version {compute_version(content.directory)}.")
+        database = connection.settings_dict
+        self.stdout.write(
+            f"Published version {compute_version(content.directory)} "
+            f"to database {database['NAME']} on {database['HOST'] or 'localhost'}."
+        )

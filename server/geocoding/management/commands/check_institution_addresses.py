@@ -3,6 +3,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError
 
+from config.database import translate_database_errors
 from directory.models import Publication
 from geocoding.geocoder import geocode_address
 from geocoding.results import Precision
@@ -17,7 +18,8 @@ class Command(BaseCommand):
         f"geocodes more than {MAX_DISTANCE_M} m from their point."
     )
 
-    def handle(self, *args: Any, **options: Any) -> None:
+    @translate_database_errors()
+    def handle(self, **options: Any) -> None:
         publication = Publication.objects.first()
         if not publication:
             raise CommandError("No directory is published. Run import_content first.")

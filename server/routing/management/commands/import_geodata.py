@@ -4,6 +4,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
+from config.database import translate_database_errors
 from routing.importing.pipeline import import_geodata
 
 
@@ -21,7 +22,8 @@ class Command(BaseCommand):
             "--gtfs", required=True, metavar="PATH_OR_URL", help="TransMilenio's GTFS .zip file"
         )
 
-    def handle(self, *args: Any, osm: str, gtfs: str, **options: Any) -> None:
+    @translate_database_errors()
+    def handle(self, *, osm: str, gtfs: str, **options: Any) -> None:
         self.start_time_s = time.monotonic()
         # As KeyboardInterrupt, SIGTERM also stops Valhalla and deletes the partial build.
         previous_handler = signal.signal(signal.SIGTERM, signal.default_int_handler)
