@@ -25,8 +25,8 @@ class CoordinateField(serializers.FloatField):
         "outside": "{value} is outside Bogotá ({bounds[0]} to {bounds[1]}).",
     }
 
-    def __init__(self, bounds: Bounds, other_axis_bounds: Bounds) -> None:
-        super().__init__(allow_null=True)
+    def __init__(self, bounds: Bounds, other_axis_bounds: Bounds, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
         self.bounds = bounds
         self.other_axis_bounds = other_axis_bounds
 

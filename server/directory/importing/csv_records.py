@@ -39,7 +39,8 @@ HELPLINE_COLUMNS = [
     "description_en",
     "whatsapp",
 ]
-AREA_COLUMNS = ["name", "kind", "locality", "lat", "lon"]
+# The app lists these under a filter of their own, and every other institution by its purposes.
+POLICE_CATEGORIES = ["cai", "police_station"]
 
 
 @dataclass(frozen=True)
@@ -60,13 +61,17 @@ def read_institutions(content_directory: Path, errors: ErrorCollector) -> list[S
         if category and services_by_category and category not in services_by_category:
             message = f"Unknown category '{category}'. Expected an id from categories.csv."
             errors.add_error(row.locate_field(("category",)), message)
+        purposes = split_identifiers(cells["purposes"])
+        if not purposes and category not in POLICE_CATEGORIES:
+            message = f"Required unless category is {' or '.join(POLICE_CATEGORIES)}."
+            errors.add_error(row.locate_field(("purposes",)), message)
         services = services_by_category.get(category, []) + _read_services(row, errors)
         periods = _read_opening_periods(row, errors)
         institution = {
             "id": cells["id"].lower(),
             "name": cells["name"],
             "category": category or None,
-            "purposes": split_identifiers(cells["purposes"]),
+            "purposes": purposes,
             "address": cells["address"],
             "locality": cells["locality"] or None,
             "lat": normalize_decimal(cells["lat"]),
@@ -115,20 +120,6 @@ def read_helplines(content_directory: Path, errors: ErrorCollector) -> list[Sour
             },
         }
         records.append(SourceRecord(helpline, row.locate_field))
-    return records
-
-
-def read_areas(path: Path, errors: ErrorCollector) -> list[SourceRecord]:
-    records = []
-    for row in read_csv_table(path, AREA_COLUMNS, errors):
-        area = {
-            "name": row.cells["name"],
-            "kind": row.cells["kind"].lower(),
-            "locality": row.cells["locality"],
-            "lat": normalize_decimal(row.cells["lat"]),
-            "lon": normalize_decimal(row.cells["lon"]),
-        }
-        records.append(SourceRecord(area, row.locate_field))
     return records
 
 

@@ -7,7 +7,8 @@ from pathlib import Path
 from django.conf import settings
 
 from directory.document import DirectoryContent, get_latest_source_time, render_directory
-from directory.importing.csv_records import read_areas, read_helplines, read_institutions
+from directory.importing.areas import load_areas
+from directory.importing.csv_records import read_helplines, read_institutions
 from directory.importing.errors import ContentError, ErrorCollector
 from directory.importing.files import MAX_FILE_BYTES
 from directory.importing.json_file import read_json_file
@@ -20,7 +21,6 @@ from directory.serializers import (
     Record,
     RightsTopicSerializer,
 )
-from geocoding.areas import AreaSerializer
 
 type Sections = dict[str, list[SourceRecord]]
 
@@ -35,7 +35,8 @@ def load_content(path: Path) -> Content:
     """Reads a content directory or a `directory.json`. Raises `ContentError` with every error."""
     errors = ErrorCollector()
     directory = _validate_sections(_read_sections(path, errors), errors)
-    areas = _load_areas(path / "neighborhoods.csv", errors)
+    areas_path = path / "neighborhoods.csv"
+    areas = load_areas(areas_path, errors) if areas_path.exists() else None
     errors.raise_errors()
     _check_rendered_size(directory, path)
     return Content(directory, areas)
@@ -80,12 +81,6 @@ def _validate_sections(sections: Sections, errors: ErrorCollector) -> DirectoryC
         topics=sorted(_get_data(topics), key=itemgetter("order", "id")),
         helplines=sorted(_get_data(helplines), key=itemgetter("order", "id")),
     )
-
-
-def _load_areas(path: Path, errors: ErrorCollector) -> list[Record] | None:
-    if not path.exists():
-        return None
-    return _get_data(validate_records(read_areas(path, errors), AreaSerializer(), errors))
 
 
 def _check_rendered_size(directory: DirectoryContent, path: Path) -> None:

@@ -32,8 +32,8 @@ INSTITUTION_ROW = {
     "source_date": "2023-11-14",
 }
 AREA_ROW = {
-    "name": "Venecia",
-    "kind": "upz",
+    "name": "Tunjuelito",
+    "kind": "locality",
     "locality": "Tunjuelito",
     "lat": "4.59",
     "lon": "-74.14",

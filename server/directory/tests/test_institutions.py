@@ -43,6 +43,7 @@ def test_an_empty_cell_is_null(content_directory, columns, fields):
         ("name", "Casa Refugio Norte", "confidential"),
         ("address", "#¡REF!", "formula error"),
         ("purposes", "protection | legal", "Unknown purpose 'legal'"),
+        ("purposes", "", "Required unless category is cai or police_station"),
         ("category", "hospital", "Unknown category 'hospital'"),
         ("lat", "6.2442", "outside Bogotá"),
         ("lon", "74.103308", "outside Bogotá"),

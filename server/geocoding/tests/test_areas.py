@@ -1,20 +1,7 @@
-import pytest
-
-from geocoding.areas import AreaSerializer, replace_areas
+from geocoding.areas import replace_areas
 from geocoding.models import Area
 
 ROW = {"name": "Timiza", "kind": "upz", "locality": "Kennedy", "lat": 4.616, "lon": -74.151}
-
-
-@pytest.mark.parametrize(
-    ("column", "value"),
-    [("name", ""), ("name", "La"), ("kind", "town"), ("lat", "nan"), ("lon", "74.151")],
-)
-def test_rejects_an_invalid_cell(column, value):
-    serializer = AreaSerializer(data=ROW | {column: value})
-
-    assert not serializer.is_valid()
-    assert list(serializer.errors) == [column]
 
 
 def test_replaces_the_previous_areas(areas):
