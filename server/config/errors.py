@@ -27,8 +27,6 @@ class ApiError(APIException):
     def __init__(self, status_code: int, code: str, message: str) -> None:
         super().__init__(detail=message, code=code)
         self.status_code = status_code
-        self.code = code
-        self.message = message
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response:

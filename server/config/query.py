@@ -35,5 +35,3 @@ def _check_raw_values(name: str, values: list[str]) -> None:
         raise InvalidParameterError(name, "Must not be repeated.")
     if any(len(value) > MAX_PARAMETER_LENGTH for value in values):
         raise InvalidParameterError(name, f"Must not exceed {MAX_PARAMETER_LENGTH} characters.")
-    if any("\0" in value for value in values):
-        raise InvalidParameterError(name, "Must not contain NUL characters.")

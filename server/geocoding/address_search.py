@@ -27,7 +27,7 @@ from geocoding.results import GeocodeMatch, Precision
 MAX_ESTIMATE_COUNT = 14
 HINT_RADIUS_M = 1500
 TIE_MARGIN_M = 20
-# Admits a mapped intersection in the south as an alternative to its twin in the north.
+# Admits a mapped intersection with Sur as an alternative to the same numbers without it.
 ALTERNATIVE_MARGIN_M = OMITTED_SOUTH_PENALTY_M + 15
 # Large enough that an area's name resolves an omitted Sur, and leaves no alternative.
 OUTSIDE_HINT_PENALTY_M = OMITTED_SOUTH_PENALTY_M + ALTERNATIVE_MARGIN_M + 50

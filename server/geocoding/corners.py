@@ -1,4 +1,4 @@
-"""Reads intersections as corners: from the viewpoint of an address's main street."""
+"""Reads intersections as corners, whose columns are relative to an address's main street."""
 
 from typing import NamedTuple
 

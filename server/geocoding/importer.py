@@ -5,7 +5,7 @@ from pathlib import Path
 
 from django.db import transaction
 
-from geocoding.avenues import build_avenue_sections
+from geocoding.avenue_builder import build_avenue_sections
 from geocoding.intersection_builder import build_intersections
 from geocoding.models import AvenueSection, Intersection, Station
 from geocoding.osm_streets import read_street_ways

@@ -49,7 +49,11 @@ def estimate_corner(address: GridAddress) -> CornerEstimate | None:
     for radius in SEARCH_RADII:
         neighbors = _fetch_neighbors(address, radius)
         on_main = [neighbor for neighbor in neighbors if neighbor.main_offset == 0]
-        on_same_type = [n for n in on_main if n.corner.main_is_oblique == address.main.is_oblique]
+        on_same_type = [
+            neighbor
+            for neighbor in on_main
+            if neighbor.corner.main_is_oblique == address.main.is_oblique
+        ]
         on_cross = [neighbor for neighbor in neighbors if neighbor.cross_offset == 0]
         estimate = _combine_estimates(
             _extend_streets(on_same_type or on_main, on_cross),
@@ -119,8 +123,8 @@ def _extend_streets(on_main: list[_Neighbor], on_cross: list[_Neighbor]) -> Corn
 
 def _interpolate_along_street(on_street: list[_Neighbor]) -> CornerEstimate | None:
     """Interpolates between one street's nearest corner on each side."""
-    before = next((n for n in on_street if n.main_offset + n.cross_offset < 0), None)
-    after = next((n for n in on_street if n.main_offset + n.cross_offset > 0), None)
+    before = next((item for item in on_street if item.main_offset + item.cross_offset < 0), None)
+    after = next((item for item in on_street if item.main_offset + item.cross_offset > 0), None)
     if not before or not after:
         return None
     fraction = before.grid_distance / (before.grid_distance + after.grid_distance)
@@ -137,7 +141,7 @@ def _fit_local_grid(neighbors: list[_Neighbor]) -> CornerEstimate | None:
     """Fits an affine map from street numbers to positions, by weighted least squares."""
     if not neighbors:
         return None
-    offsets = np.array([(1, n.main_offset, n.cross_offset) for n in neighbors])
+    offsets = np.array([(1, item.main_offset, item.cross_offset) for item in neighbors])
     positions = np.array([neighbor.corner.position for neighbor in neighbors])
     weights = np.array([[1 / (neighbor.grid_distance + 0.2)] for neighbor in neighbors])
     coefficients, _, rank, _ = np.linalg.lstsq(offsets * weights, positions * weights)

@@ -2,7 +2,7 @@
 
 import math
 from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from statistics import fmean
 
 import shapely
@@ -18,8 +18,8 @@ MAX_GAP_M = 35
 # The carriageways of two avenues cross several times within this distance.
 CLUSTER_RADIUS_M = 120
 NEIGHBOR_RADIUS_M = 250
-# A street is mislabelled unless this share of its neighbours has a similar number.
-MIN_AGREEING_SHARE = 0.15
+# A street is mislabelled unless this fraction of its neighbours has a similar number.
+MIN_SIMILAR_FRACTION = 0.15
 MAX_NEIGHBOR_DIFFERENCE = 12 * ORDINALS_PER_NUMBER
 MIN_NEIGHBOR_COUNT = 4
 
@@ -41,7 +41,7 @@ def build_intersections(ways: list[StreetWay]) -> list[Intersection]:
     for crossing, point in zip(crossings, points, strict=True):
         indexes = tree.query(point, predicate="dwithin", distance=NEIGHBOR_RADIUS_M)
         neighbors = [crossings[index] for index in indexes]
-        if all(_agrees_with_neighbors(crossing, neighbors, axis) for axis in Axis):
+        if all(_is_consistent_with_neighbors(crossing, neighbors, axis) for axis in Axis):
             intersections.append(_build_intersection(crossing, neighbors))
     return intersections
 
@@ -88,16 +88,22 @@ def _merge_cluster(cluster: list[_Crossing]) -> _Crossing:
     """Averages the crossings with the smallest gap. `cluster` is sorted by `gap_m`."""
     closest = [crossing.position for crossing in cluster if crossing.gap_m <= cluster[0].gap_m + 1]
     position = Position(fmean(x for x, _ in closest), fmean(y for _, y in closest))
-    widest = max(cluster, key=lambda item: sum(s.is_avenue for s in item.streets.values()))
-    return _Crossing(position, cluster[0].gap_m, widest.streets, cluster[0].lines, widest.ordinals)
+    streets = max((crossing.streets for crossing in cluster), key=_count_avenues)
+    return replace(cluster[0], position=position, streets=streets)
 
 
-def _agrees_with_neighbors(crossing: _Crossing, neighbors: list[_Crossing], axis: Axis) -> bool:
+def _count_avenues(streets: dict[Axis, Street]) -> int:
+    return sum(street.is_avenue for street in streets.values())
+
+
+def _is_consistent_with_neighbors(
+    crossing: _Crossing, neighbors: list[_Crossing], axis: Axis
+) -> bool:
     """False for a mislabelled street, such as a Calle 48 among Calles 47 Sur and 49 Sur."""
     ordinal = crossing.ordinals[axis]
     others = {neighbor.ordinals[axis] for neighbor in neighbors} - {ordinal}
-    agreeing_count = sum(abs(other - ordinal) <= MAX_NEIGHBOR_DIFFERENCE for other in others)
-    return len(others) < MIN_NEIGHBOR_COUNT or agreeing_count >= MIN_AGREEING_SHARE * len(others)
+    similar_count = sum(abs(other - ordinal) <= MAX_NEIGHBOR_DIFFERENCE for other in others)
+    return len(others) < MIN_NEIGHBOR_COUNT or similar_count >= MIN_SIMILAR_FRACTION * len(others)
 
 
 def _build_intersection(crossing: _Crossing, neighbors: list[_Crossing]) -> Intersection:

@@ -1,4 +1,4 @@
-"""Words Valhalla's maneuvers for the reader."""
+"""Formats Valhalla's maneuvers as localized instructions."""
 
 import re
 

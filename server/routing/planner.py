@@ -2,11 +2,12 @@
 
 from datetime import datetime
 
+from django.utils import timezone
 from valhalla.midgard.utils import decode_polyline
 
 from config.errors import ApiError
 from routing.engine import MAX_SNAP_DISTANCE_M, EngineJson, create_engine_request, find_leg
-from routing.region import Coordinate, get_local_time, is_in_coverage
+from routing.region import Coordinate, is_in_coverage
 from routing.route_types import Language, Mode, Route, RouteStep
 from routing.steps import (
     create_street_step,
@@ -30,7 +31,7 @@ def compute_route(
     """Returns a route that departs now. Without a usable bus, a transit route is a walk."""
     _check_coverage("from", origin)
     _check_coverage("to", destination)
-    departure_time = get_local_time()
+    departure_time = timezone.localtime()
     build = _get_usable_build(mode, departure_time)
     if mode == "transit" and departure_time.hour in HOURS_WITHOUT_TRANSIT:
         mode = "walk"

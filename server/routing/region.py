@@ -1,12 +1,6 @@
-"""The area and time zone in which routes are computed."""
+"""The area in which routes are computed."""
 
-from datetime import datetime
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
-
-from django.utils import timezone
-
-TIME_ZONE = ZoneInfo("America/Bogota")
 
 # Urban Bogotá with Soacha, Funza, Mosquera and Cota.
 MIN_LAT, MAX_LAT = 4.45, 4.85
@@ -20,7 +14,3 @@ class Coordinate(NamedTuple):
 
 def is_in_coverage(lat: float, lon: float) -> bool:
     return MIN_LAT <= lat <= MAX_LAT and MIN_LON <= lon <= MAX_LON
-
-
-def get_local_time() -> datetime:
-    return timezone.now().astimezone(TIME_ZONE)

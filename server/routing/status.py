@@ -1,7 +1,8 @@
 from dataclasses import dataclass
 from datetime import date
 
-from routing.region import get_local_time
+from django.utils import timezone
+
 from routing.tile_store import get_published_build
 
 
@@ -24,6 +25,6 @@ def get_routing_status() -> RoutingStatus:
     return RoutingStatus(
         walk_ready=True,
         drive_ready=True,
-        transit_ready=build.has_timetable_for(get_local_time().date()),
+        transit_ready=build.has_timetable_for(timezone.localdate()),
         transit_expires_on=build.transit_expires_on,
     )

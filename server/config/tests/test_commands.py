@@ -11,7 +11,7 @@ from django.conf import settings
 from django.db import connection
 from psycopg import sql
 
-from benchmarks.support import get_database_url
+from benchmarks.database import get_database_url
 from config.database import connect_to_maintenance_database
 
 

@@ -44,7 +44,7 @@ def test_an_unexpected_exception_answers_an_uncached_500(client, settings):
         ("", "Parameter 'q': This field is required."),
         ("q=suba&q=bosa", "Parameter 'q': Must not be repeated."),
         ("q=" + "a" * 201, "Parameter 'q': Must not exceed 200 characters."),
-        ("q=suba%00", "Parameter 'q': Must not contain NUL characters."),
+        ("q=suba%00", "Parameter 'q': Null characters are not allowed."),
         ("a=1&" * 1001, "The query has too many parameters."),
     ],
     ids=["missing", "repeated", "over-long", "NUL", "too many"],

@@ -4,7 +4,8 @@ import socket
 
 import pytest
 
-from benchmarks.support import HOST, fetch_response, run_gunicorn, simulate_database_outage
+from benchmarks.database import simulate_database_outage
+from benchmarks.server import HOST, fetch_response, run_gunicorn
 
 CLIENT_ADDRESS = "192.0.2.77"
 GEOCODE_PATH = "/geocode?q=Tunjuelito"
@@ -49,31 +50,41 @@ def server(committed_content, log_path):
         yield server
 
 
-def test_logs_nothing_private_after_successful_requests(committed_geodata, server, log_path):
+def test_logs_no_private_values_after_successful_requests(committed_geodata, server, log_path):
     assert fetch_status(server, GEOCODE_PATH) == 200
     assert fetch_status(server, ROUTE_PATH) == 200
 
     assert list_logged_private_values(log_path) == []
 
 
-def test_logs_nothing_private_after_rejected_requests(server, log_path):
+def test_logs_no_private_values_after_rejected_requests(server, log_path):
     assert fetch_status(server, f"{ROUTE_PATH}&mode=drive") == 400
     assert fetch_status(server, "/geocode/Tunjuelito") == 404
     assert fetch_status(server, GEOCODE_PATH, Host=CLIENT_ADDRESS) == 400
+
+    assert list_logged_private_values(log_path) == []
+
+
+def test_logs_no_private_values_after_malformed_http(server, log_path):
     assert b" 400 " in send_request_line(server, f"GET {GEOCODE_PATH}")
 
     assert "Invalid request" in log_path.read_text()
     assert list_logged_private_values(log_path) == []
 
 
-def test_logs_nothing_private_after_failing_requests(server, log_path, settings):
+def test_logs_no_private_values_after_an_exception(server, log_path, settings):
     (settings.ROUTING_TILES_DIRECTORY / "manifest.json").mkdir(parents=True)
 
     assert fetch_status(server, ROUTE_PATH) == 500
+
+    assert "IsADirectoryError" in log_path.read_text()
+    assert list_logged_private_values(log_path) == []
+
+
+def test_logs_no_private_values_during_a_database_outage(server, log_path):
     with simulate_database_outage():
         assert fetch_status(server, GEOCODE_PATH) == 503
 
-    assert "IsADirectoryError" in log_path.read_text()
     assert list_logged_private_values(log_path) == []
 
 

@@ -12,14 +12,14 @@ def test_reports_that_nothing_is_imported(db, client):
     }
 
 
-def test_a_content_import_readies_the_directory_and_the_areas(client, committed_content):
+def test_a_content_import_enables_the_directory_and_the_areas(client, committed_content):
     health = client.get("/health").json()
 
     assert health["directory"] is True
     assert health["geocoder"] == {"areas": True, "addresses": False}
 
 
-def test_a_geodata_import_readies_every_routing_mode(client, committed_geodata):
+def test_a_geodata_import_enables_every_routing_mode(client, committed_geodata):
     routing = client.get("/health").json()["routing"]
 
     assert date.fromisoformat(routing.pop("transitExpiresOn")) > timezone.localdate()

@@ -12,7 +12,7 @@ from schemathesis.checks import (
     status_code_conformance,
 )
 
-from benchmarks.support import run_gunicorn
+from benchmarks.server import run_gunicorn
 
 OPENAPI_PATH = settings.BASE_DIR / "openapi.yaml"
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)

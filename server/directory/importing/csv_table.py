@@ -11,7 +11,7 @@ from directory.importing.files import read_text_file
 from directory.importing.records import ENGLISH_PATH, FieldPath, format_snake_case
 
 DELIMITERS = ",;\t|"
-MAX_HEADER_LINE = 20
+MAX_HEADER_LINE_NUMBER = 20
 # What a failed formula leaves in a cell, such as #N/A, #REF! or #¿NOMBRE?
 FORMULA_ERROR = re.compile(r"#N/[AD]|#[¡¿]?[A-Z/0]+[!?]")
 
@@ -74,7 +74,7 @@ def _find_header_index(lines: list[str], columns: list[str]) -> int:
     """The header is the line that names the most `columns`; a title may precede it."""
     match_counts = [
         len(set(columns) & set(re.findall(r"\w+", line.lower())))
-        for line in lines[:MAX_HEADER_LINE]
+        for line in lines[:MAX_HEADER_LINE_NUMBER]
     ]
     return match_counts.index(max(match_counts))
 

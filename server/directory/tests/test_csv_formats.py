@@ -74,9 +74,11 @@ def test_row_numbers_count_the_title_and_empty_rows(content_directory):
     assert error.startswith("institutions.csv, row 4, column phone:")
 
 
-def test_other_cells_decide_the_order_of_day_and_month():
-    assert normalize_dates(["3/02/2027", "30/06/2025"]) == ["2027-02-03", "2025-06-30"]
-    assert normalize_dates(["3/02/2027", "06/30/2025"]) == ["2027-03-02", "2025-06-30"]
+@pytest.mark.parametrize(
+    ("other_cell", "expected_date"), [("30/06/2025", "2027-02-03"), ("06/30/2025", "2027-03-02")]
+)
+def test_infers_the_order_of_day_and_month_from_the_column(other_cell, expected_date):
+    assert normalize_dates(["3/02/2027", other_cell]) == [expected_date, "2025-06-30"]
 
 
 def test_restores_a_month_that_excel_rewrote():

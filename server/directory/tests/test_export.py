@@ -37,7 +37,7 @@ def test_changed_content_gets_a_newer_update_time(exported_path, content_directo
     assert read_update_time(exported_path) > EARLIER_TIME
 
 
-def test_check_passes_on_a_later_day(exported_path):
+def test_check_ignores_the_update_time(exported_path):
     assert "is up to date" in run_command("export_directory", exported_path, "--check")
 
 

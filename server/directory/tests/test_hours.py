@@ -47,7 +47,7 @@ def test_holiday_hours_replace_the_daily_hours():
     ]
 
 
-def test_a_lunch_break_gives_two_periods():
+def test_two_time_ranges_give_two_periods():
     assert parse_hours("martes de 8 a. m. a 12 m. y de 2 p. m. a 5 p. m.") == [
         {"days": ["tue"], "opens": "08:00", "closes": "12:00"},
         {"days": ["tue"], "opens": "14:00", "closes": "17:00"},

@@ -3,11 +3,17 @@ import pytest
 from directory.tests.sample_content import list_errors, load_institution, write_institutions
 
 
-def test_hours_give_the_periods_and_the_text_of_both_languages(content_directory):
+def test_hours_give_the_opening_periods(content_directory):
     write_institutions(content_directory, {"hours": "SABADOS 8AM - 1PM"})
 
     institution = load_institution(content_directory)
     assert institution["openingPeriods"] == [{"days": ["sat"], "opens": "08:00", "closes": "13:00"}]
+
+
+def test_hours_are_formatted_in_both_languages(content_directory):
+    write_institutions(content_directory, {"hours": "SABADOS 8AM - 1PM"})
+
+    institution = load_institution(content_directory)
     assert institution["hours"] == "Sábado, 8:00 a.m. a 1:00 p.m."
     assert institution["translations"]["en"]["hours"] == "Saturday, 8:00 a.m. to 1:00 p.m."
 

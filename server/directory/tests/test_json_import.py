@@ -88,7 +88,7 @@ def test_rejects_an_empty_section(json_path, section):
         ("[]", "Expected an object"),
     ],
 )
-def test_rejects_a_file_that_is_not_a_directory(json_path, text, expected_cause):
+def test_rejects_a_file_that_is_not_a_json_object(json_path, text, expected_cause):
     json_path.write_text(text)
 
     [error] = list_errors(json_path)

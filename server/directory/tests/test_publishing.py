@@ -137,14 +137,19 @@ def test_a_failed_neighborhood_write_rolls_the_directory_back(content_directory,
     assert not Publication.objects.exists()
 
 
-def test_a_dry_run_prints_only_json_and_writes_nothing(content_directory):
+def test_a_dry_run_prints_only_json_to_stdout(content_directory):
     output = run_command("import_content", content_directory, "--dry-run")
 
     assert json.loads(output)["institutions"][0]["id"] == "comisaria-1"
+
+
+def test_a_dry_run_publishes_nothing(content_directory):
+    run_command("import_content", content_directory, "--dry-run")
+
     assert not Publication.objects.exists()
 
 
-def test_a_dry_run_is_dated_by_its_newest_source(content_directory):
+def test_a_dry_run_uses_the_newest_source_date_as_its_update_time(content_directory):
     output = import_institutions(content_directory, [{"source_date": "2039-03"}], "--dry-run")
 
     assert json.loads(output)["updatedAt"] == "2039-03-01T00:00:00Z"

@@ -33,7 +33,7 @@ def create_city_ways():
         *(create_carrera(carrera) for carrera in CARRERAS if carrera != CARACAS_CARRERA),
         create_street("Avenida Caracas", [(-20, 14), (10, 14)], alt_name="Avenida Carrera 14"),
         create_street("Avenida Caracas", [(20, 14), (30, 14)]),
-        # A barrio that has no twin in the north.
+        # Street numbers that exist only with Sur.
         create_street("Calle 55 Sur", [(-55, 40), (-55, 45)]),
         create_street("Carrera 42N", [(-58, 42.9), (-52, 42.9)]),
         # In Usme, where Carrera 14 was Carrera 1.
@@ -51,7 +51,3 @@ def create_city_ways():
 def write_city(path, ways=None):
     corners = [get_corner(*pair) for pair in [(-80, -5), (-80, 50), (32, 50), (32, -5)]]
     return write_osm_file(path, ways or create_city_ways(), [create_urban_perimeter(corners)])
-
-
-def measure_error_m(match, calle, carrera):
-    return match.measure_distance_m(*get_corner(calle, carrera))

@@ -2,16 +2,12 @@ import pytest
 
 from geocoding.geocoder import geocode_address
 from geocoding.results import Precision
-from geocoding.tests.synthetic_streets import measure_error_m
+from geocoding.tests.matches import get_labels, measure_error_m
 from routing.tests.synthetic_city import get_corner
 
 pytestmark = pytest.mark.usefixtures("city")
 
 TOLERANCE_M = 20
-
-
-def get_labels(text):
-    return [match.label for match in geocode_address(text)]
 
 
 @pytest.mark.parametrize(

@@ -20,5 +20,5 @@ def test_answers_503_for_a_grid_address_before_any_geodata_import(client, areas)
     assert (response.status_code, response.json()["code"]) == (503, "geodata_unavailable")
 
 
-def test_answers_404_for_nonsense_before_any_geodata_import(client, areas):
+def test_answers_404_for_unmatched_text_before_any_geodata_import(client, areas):
     assert client.get("/geocode", {"q": "asdfgh"}).status_code == 404

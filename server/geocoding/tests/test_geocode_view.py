@@ -22,7 +22,7 @@ def test_answers_with_the_match_and_its_alternatives(client):
     }
 
 
-def test_answers_404_for_nonsense(client):
+def test_answers_404_for_unmatched_text(client):
     response = client.get("/geocode", {"q": "asdfgh"})
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")

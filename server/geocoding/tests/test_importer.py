@@ -4,7 +4,8 @@ from django.db import DataError
 from geocoding.geocoder import geocode_address
 from geocoding.importer import import_geocoder_data
 from geocoding.status import GeocoderStatus, get_geocoder_status
-from geocoding.tests.synthetic_streets import create_street, measure_error_m, write_city
+from geocoding.tests.matches import measure_error_m
+from geocoding.tests.synthetic_streets import create_street, write_city
 from routing.tests.synthetic_city import (
     create_grid_ways,
     create_gtfs_tables,
@@ -76,7 +77,7 @@ def test_rejects_a_file_without_the_perimeter(tmp_path):
         import_geocoder_data(osm_path, write_gtfs_feed(tmp_path / "gtfs.zip"), print)
 
 
-def test_prefers_the_duplicate_corner_that_agrees_with_its_neighbors(run_import):
+def test_prefers_the_duplicate_corner_that_is_consistent_with_its_neighbors(run_import):
     misplaced_street = create_street("Calle 10", [(5.5, 4), (5.5, 6)])
     run_import([misplaced_street, *create_grid_ways()])
 

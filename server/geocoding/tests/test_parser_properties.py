@@ -51,7 +51,7 @@ def test_address_label_round_trips(address):
 
 
 @given(generate_addresses(), st.randoms())
-def test_careless_typing_preserves_the_address(address, random):
+def test_retyping_preserves_the_address(address, random):
     assert_parses_as(retype_address(str(address), random), address)
 
 

@@ -1,12 +1,9 @@
 import pytest
 
 from geocoding.geocoder import geocode_address
+from geocoding.tests.matches import get_labels
 
 pytestmark = pytest.mark.usefixtures("city")
-
-
-def get_labels(text):
-    return [match.label for match in geocode_address(text)]
 
 
 @pytest.mark.parametrize(
@@ -23,7 +20,7 @@ def get_labels(text):
         ("el recreo", "Barrio Ciudadela el Recreo, Bosa"),
     ],
 )
-def test_finds_an_area_as_people_type_it(text, expected_label):
+def test_finds_an_area_by_each_spelling(text, expected_label):
     assert get_labels(text) == [expected_label]
 
 
@@ -56,5 +53,5 @@ def test_finds_a_station(text, expected_label):
     "text",
     ["asdfgh", "mi casa", "hospital", "sur", "barrio", "bogotá", "carrera 7", "20", "😀", "%"],
 )
-def test_does_not_guess_from_nonsense_or_a_generic_word(text):
+def test_finds_nothing_for_random_text_or_a_generic_word(text):
     assert geocode_address(text) == []

@@ -6,11 +6,10 @@ from itertools import pairwise
 from pathlib import Path
 from typing import NamedTuple
 
+from geocoding.stations import GTFS_STATION_LOCATION_TYPE
 from routing.importing.errors import GeodataImportError
 from routing.importing.gtfs import read_rows
 from routing.transit_labels import TransitLabels, get_segment_key
-
-STATION_LOCATION_TYPE = "1"
 
 
 class StopTime(NamedTuple):
@@ -25,11 +24,13 @@ def collect_transit_labels(feed_directory: Path) -> TransitLabels:
     except KeyError as error:
         raise GeodataImportError(f"GTFS stop_times.txt has the undefined id {error}.") from error
     except ValueError as error:
-        raise GeodataImportError(f"GTFS stop_times.txt has a bad stop_sequence: {error}") from error
+        raise GeodataImportError(
+            f"GTFS stop_times.txt has an invalid stop_sequence: {error}"
+        ) from error
     station_ids = [
         stop["stop_id"]
         for stop in read_rows(feed_directory, "stops.txt")
-        if stop.get("location_type") == STATION_LOCATION_TYPE
+        if stop.get("location_type") == GTFS_STATION_LOCATION_TYPE
     ]
     return TransitLabels(headsigns_by_segment_key, station_ids)
 

@@ -1,23 +1,21 @@
 """Builds the geocoder's tables and the routing tiles, and puts them in service."""
 
-import fcntl
-import shutil
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from pathlib import Path
 
 from django.db import connection
+from django.utils import timezone
 
 from geocoding.importer import import_geocoder_data
 from geocoding.status import get_geocoder_status
 from routing import tile_store
-from routing.importing.errors import GeodataImportError, ImportInProgressError
+from routing.importing.errors import GeodataImportError
 from routing.importing.feed_labels import collect_transit_labels
 from routing.importing.gtfs import extract_feed, get_timetable_end_date
 from routing.importing.osm import crop_osm_file
 from routing.importing.sources import fetch_source
 from routing.importing.tiles import build_street_tiles, build_transit_tiles
-from routing.region import get_local_time
+from routing.importing.work_directory import lock_work_directory
 from routing.transit_labels import FEED_NAME, write_transit_labels
 
 
@@ -35,7 +33,7 @@ def import_geodata(
         report_progress("Validating the GTFS feed")
         feed_directory = work_directory / "feeds" / FEED_NAME
         extract_feed(gtfs_path, feed_directory)
-        transit_expires_on = get_timetable_end_date(feed_directory, get_local_time().date())
+        transit_expires_on = get_timetable_end_date(feed_directory, timezone.localdate())
         transit_labels = collect_transit_labels(feed_directory)
 
         source_path = fetch_source(osm_source, work_directory / "source.osm.pbf", report_progress)
@@ -73,24 +71,3 @@ def _import_geocoder_tables(
         import_geocoder_data(osm_path, gtfs_path, report_progress)
     except ValueError as error:
         raise GeodataImportError(f"Cannot build the geocoder's tables: {error}") from error
-
-
-@contextmanager
-def lock_work_directory() -> Iterator[Path]:
-    """Excludes other imports, and yields an empty directory for intermediate files."""
-    tiles_directory = tile_store.get_tiles_directory()
-    tiles_directory.mkdir(parents=True, exist_ok=True)
-    work_directory = tiles_directory / "import.tmp"
-    with (tiles_directory / "import.lock").open("w") as lock_file:
-        try:
-            fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
-        except BlockingIOError as error:
-            raise ImportInProgressError(f"Another import is using {tiles_directory}.") from error
-        # An import that was killed leaves its work directory behind.
-        shutil.rmtree(work_directory, ignore_errors=True)
-        work_directory.mkdir()
-        try:
-            yield work_directory
-        finally:
-            shutil.rmtree(work_directory)
-            tile_store.delete_unpublished_builds()

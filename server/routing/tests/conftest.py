@@ -8,7 +8,6 @@ from django.db import transaction
 from django.test import override_settings
 from django.utils import timezone
 
-from routing.region import TIME_ZONE, get_local_time
 from routing.tests.synthetic_city import (
     Way,
     create_grid_ways,
@@ -79,11 +78,11 @@ def published_tiles(db, imported_tiles_directory, tiles_directory):
 @pytest.fixture
 def set_local_time(monkeypatch):
     """Sets the clock to `clock_time` (HH:MM) in Bogotá, `day_offset` days from today."""
-    today = get_local_time().date()
+    today = timezone.localdate()
 
     def set_time(clock_time, day_offset=1):
         day = today + timedelta(days=day_offset)
-        now = datetime.combine(day, time.fromisoformat(clock_time), TIME_ZONE)
+        now = datetime.combine(day, time.fromisoformat(clock_time), timezone.get_default_timezone())
         monkeypatch.setattr(timezone, "now", lambda: now)
 
     return set_time

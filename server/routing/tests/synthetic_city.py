@@ -25,12 +25,6 @@ class Point(NamedTuple):
 
 
 @dataclass
-class Node:
-    tags: dict[str, str]
-    point: Point
-
-
-@dataclass
 class Way:
     tags: dict[str, str]
     points: list[Point]
@@ -77,17 +71,15 @@ def create_urban_perimeter(corners=None):
     return Relation(tags, [Way({}, [*corners, corners[0]])])
 
 
-def write_osm_file(path, ways, relations=(), nodes=()):
+def write_osm_file(path, ways, relations=()):
     """Writes `path` (*.osm.pbf). Ways are connected wherever they have an equal point."""
     all_ways = [*ways, *(way for relation in relations for way in relation.outer_ways)]
-    tags_by_point = {node.point: node.tags for node in nodes}
-    points = dict.fromkeys([*(point for way in all_ways for point in way.points), *tags_by_point])
+    points = dict.fromkeys(point for way in all_ways for point in way.points)
     node_ids = {point: node_id for node_id, point in enumerate(points, start=1)}
 
     with osmium.SimpleWriter(path, overwrite=True) as writer:
         for (lat, lon), node_id in node_ids.items():
-            tags = tags_by_point.get((lat, lon), {})
-            writer.add_node(osmium.osm.mutable.Node(id=node_id, location=(lon, lat), tags=tags))
+            writer.add_node(osmium.osm.mutable.Node(id=node_id, location=(lon, lat)))
         for way_id, way in enumerate(all_ways, start=1):
             way_node_ids = [node_ids[point] for point in way.points]
             writer.add_way(osmium.osm.mutable.Way(id=way_id, nodes=way_node_ids, tags=way.tags))

@@ -5,12 +5,12 @@ from datetime import timedelta
 import pytest
 from django.core.management import CommandError
 from django.db import connection
+from django.utils import timezone
 
 from config.database import connect_to_maintenance_database
 from geocoding.models import Intersection
 from geocoding.status import get_geocoder_status
-from routing.importing.pipeline import lock_work_directory
-from routing.region import get_local_time
+from routing.importing.work_directory import lock_work_directory
 from routing.status import RoutingStatus, get_routing_status
 from routing.tests.synthetic_city import (
     Way,
@@ -134,11 +134,9 @@ def test_files_of_a_killed_import_are_deleted(tiles_directory):
 
 @pytest.mark.usefixtures("published_tiles")
 def test_feed_with_byte_order_marks_is_imported(run_import, tmp_path):
-    end_date = get_local_time().date() + timedelta(days=10)
+    end_date = timezone.localdate() + timedelta(days=10)
     tables = create_gtfs_tables(end_date)
 
     run_import(gtfs=write_gtfs_feed(tmp_path / "feed.zip", tables, encoding="utf-8-sig"))
 
     assert get_routing_status() == RoutingStatus(True, True, True, transit_expires_on=end_date)
-
-

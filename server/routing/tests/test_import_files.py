@@ -3,10 +3,10 @@ from datetime import timedelta
 import osmium
 import pytest
 from django.core.management import CommandError
+from django.utils import timezone
 
 from routing.importing.gtfs import extract_feed, get_timetable_end_date
 from routing.importing.osm import crop_osm_file
-from routing.region import get_local_time
 from routing.tests.synthetic_city import (
     Point,
     Way,
@@ -83,10 +83,10 @@ def test_feed_without_shapes_is_rejected(run_import, tmp_path):
         ("calendar.txt", 1, "end_date", "31/12/2030", "calendar.txt has an invalid date"),
         ("calendar.txt", 1, "end_date", "20200101", "to 2020-01-01, which excludes"),
         ("stop_times.txt", 1, "stop_id", "absent", "undefined id 'absent'"),
-        ("stop_times.txt", 1, "stop_sequence", "first", "bad stop_sequence"),
+        ("stop_times.txt", 1, "stop_sequence", "first", "invalid stop_sequence"),
     ],
 )
-def test_invalid_feed_value_is_explained(
+def test_invalid_feed_value_is_rejected_with_the_cause(
     run_import, tmp_path, file_name, row_index, column, value, expected_message
 ):
     tables = create_gtfs_tables()
@@ -104,7 +104,7 @@ def test_feed_in_another_encoding_is_rejected(run_import, tmp_path):
 
 @pytest.mark.parametrize(("feed_day_count", "expected_day_count"), [(10, 10), (365, 59)])
 def test_timetable_ends_with_the_feed_or_the_tiles(tmp_path, feed_day_count, expected_day_count):
-    today = get_local_time().date()
+    today = timezone.localdate()
     tables = create_gtfs_tables(end_date=today + timedelta(days=feed_day_count))
     extract_feed(write_gtfs_feed(tmp_path / "feed.zip", tables), tmp_path / "feed")
 

@@ -4,7 +4,7 @@ import pytest
 from django.core.management import call_command
 
 from geocoding.status import get_geocoder_status
-from routing.importing.pipeline import lock_work_directory
+from routing.importing.work_directory import lock_work_directory
 from routing.status import get_routing_status
 
 pytestmark = pytest.mark.django_db

@@ -42,5 +42,5 @@ def test_http_error_names_the_url(run_import, base_url):
 
 
 def test_dropped_connection_is_reported(run_import, base_url):
-    with pytest.raises(CommandError, match="received 2 of 1000 bytes"):
+    with pytest.raises(CommandError, match="2 bytes read, 998 more expected"):
         run_import(gtfs=f"{base_url}/truncated.zip")

@@ -46,7 +46,7 @@ def test_roundabout_names_the_exit():
     assert instruction == "En la glorieta, toma la 2.ª salida."
 
 
-def test_gondola_is_not_called_a_bus():
+def test_gondola_has_its_own_vehicle_name():
     ride = {"line": "CABLE", "headsign": None, "boardingStop": "Tunal", "alightingStop": "Manitas"}
 
     instruction = describe_ride(ride, "gondola", wait_s=10, language="es")

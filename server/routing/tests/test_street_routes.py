@@ -3,9 +3,9 @@ from concurrent.futures import ThreadPoolExecutor
 from itertools import pairwise
 
 import pytest
+from django.utils import timezone
 
 from routing.planner import compute_route
-from routing.region import get_local_time
 from routing.tests.synthetic_city import BLOCK_LENGTH_M, get_corner
 
 pytestmark = pytest.mark.usefixtures("published_tiles")
@@ -16,7 +16,7 @@ def get_instructions(response):
 
 
 def count_days_until(weekday):
-    return (weekday - get_local_time().weekday()) % 7
+    return (weekday - timezone.localtime().weekday()) % 7
 
 
 def test_geometry_runs_from_origin_to_destination_as_lon_lat_pairs(request_route):
