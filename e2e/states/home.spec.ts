@@ -16,6 +16,10 @@ defineState('home-discreet', async (app) => {
   await app.getText(app.t('discreetAppName')).waitFor();
 });
 
+defineState('home-custom-number', (app) =>
+  app.launchApp({ settings: { emergencyNumber: '018000112137' } }),
+);
+
 defineState('call-confirm', async (app) => {
   await app.launchApp();
   await app.pressControl(app.t('call.buttonLabel', { phone: '123' }));
@@ -23,7 +27,7 @@ defineState('call-confirm', async (app) => {
 
 defineState('call-confirm-custom-number', async (app) => {
   await app.launchApp({ settings: { emergencyNumber: '018000112137' } });
-  await app.pressControl(app.t('call.buttonLabel', { phone: '018000112137' }));
+  await app.pressControl(app.t('call.buttonLabel', { phone: '01 8000 112 137' }));
 });
 
 defineState('call-unavailable', async (app) => {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDiscreetMode, useServices, useSettings, useStores } from './useAppContext';
+import { formatInlineText } from '../domain/topicMarkdown';
+import { useDiscreetMode, useServices, useStores } from './useAppContext';
+import { useEmergencyNumber } from './useEmergencyNumber';
 
 type EmergencyCall = {
   emergencyNumber: string;
@@ -18,11 +20,13 @@ export function useEmergencyCall(): EmergencyCall {
   const { call } = useStores();
   const services = useServices();
   const isDiscreet = useDiscreetMode();
-  const emergencyNumber = useSettings((settings) => settings.emergencyNumber);
+  const emergencyNumber = useEmergencyNumber();
 
   return {
     emergencyNumber,
-    label: isDiscreet ? t('actions.call') : t('call.buttonLabel', { phone: emergencyNumber }),
+    label: isDiscreet
+      ? t('actions.call')
+      : t('call.buttonLabel', { phone: formatInlineText(emergencyNumber) }),
     hint: t('call.longPressHint'),
     openConfirmSheet: call.openConfirmSheet,
     dialImmediately() {

@@ -13,19 +13,19 @@ import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
 import {
   emergencyNumberFormSchema,
-  normalizeEmergencyNumber,
   type EmergencyNumberError,
   type EmergencyNumberForm,
 } from '../domain/emergencyNumber';
 import { CITY_EMERGENCY_NUMBER } from '../domain/settings';
-import { useSettings, useStores } from '../hooks/useAppContext';
+import { useStores } from '../hooks/useAppContext';
+import { useEmergencyNumber } from '../hooks/useEmergencyNumber';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EmergencyNumberScreen({ navigation }: ScreenProps<'EmergencyNumber'>): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'emergencyNumber' });
   const { t: translateCommon } = useTranslation();
   const { settings, toast } = useStores();
-  const storedNumber = useSettings((current) => current.emergencyNumber);
+  const storedNumber = useEmergencyNumber();
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit } = useForm<EmergencyNumberForm>({
     resolver: zodResolver(emergencyNumberFormSchema),
@@ -74,10 +74,7 @@ export function EmergencyNumberScreen({ navigation }: ScreenProps<'EmergencyNumb
         )}
       </Card>
       <Footnote icon="information-circle-outline">{t('note')}</Footnote>
-      <FormExitGuard
-        hasChanges={normalizeEmergencyNumber(field.value) !== storedNumber}
-        isComplete={isSaved}
-      />
+      <FormExitGuard hasChanges={fieldState.isDirty} isComplete={isSaved} />
     </Screen>
   );
 }

@@ -9,14 +9,14 @@ import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { ProtectionSettings } from '../components/settings/ProtectionSettings';
 import { CITY_EMERGENCY_NUMBER } from '../domain/settings';
-import { useSettings } from '../hooks/useAppContext';
+import { useEmergencyNumber } from '../hooks/useEmergencyNumber';
 import { useLanguage } from '../hooks/useLanguage';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'privacy']);
   const language = useLanguage();
-  const phone = useSettings((settings) => settings.emergencyNumber);
+  const phone = useEmergencyNumber();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (

@@ -52,7 +52,7 @@ describe('the out-of-date banner', () => {
 
     await pressControl('Refresh directory');
 
-    expect(screen.getByText('Could not refresh. Try later with internet.')).toBeOnTheScreen();
+    expect(screen.getByText('Could not refresh. Try again when you are online.')).toBeOnTheScreen();
   });
 });
 
@@ -81,6 +81,14 @@ describe('Helplines', () => {
     expect(device.getState().openedUrls).toEqual(['tel:018000112137']);
   });
 
+  test('shows the grouped number when the phone cannot call', async () => {
+    await openHelplines({ canOpenUrls: false });
+
+    await pressControl('Call 01 8000 112 137');
+
+    expect(screen.getByText('01 8000 112 137')).toBeOnTheScreen();
+  });
+
   test('opens WhatsApp in one tap', async () => {
     const { device } = await openHelplines();
 
@@ -94,13 +102,19 @@ describe('Helplines', () => {
 
     await pressControl('Chat on WhatsApp: Línea Púrpura');
 
-    expect(screen.getByText(/\+573007551846/)).toBeOnTheScreen();
+    expect(screen.getByText(/300 755 1846/)).toBeOnTheScreen();
   });
 
   test('says that calls and chats stay on the phone', async () => {
     await openHelplines();
 
     expect(screen.getByText(/WhatsApp chats stay on your phone/)).toBeOnTheScreen();
+  });
+
+  test('joins no publishers with a Spanish word in English', async () => {
+    await openHelplines();
+
+    expect(screen.getByText(/^Line 106: /)).not.toHaveTextContent(/ y /);
   });
 
   test('lists the bundled lines after a download without any', async () => {

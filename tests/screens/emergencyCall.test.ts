@@ -31,12 +31,28 @@ test('Cancel dials nothing', async () => {
   expect(device.getState().openedUrls).toEqual([]);
 });
 
-test('a long press dials without confirmation, with haptic feedback', async () => {
+test('a long press dials without confirmation', async () => {
   const { device } = await renderApp();
 
   await longPressButton('Emergency Call');
 
-  expect(device.getState()).toMatchObject({ openedUrls: ['tel:123'], hapticImpactCount: 1 });
+  expect(device.getState().openedUrls).toEqual(['tel:123']);
+});
+
+test('a long press gives haptic feedback', async () => {
+  const { device } = await renderApp();
+
+  await longPressButton('Emergency Call');
+
+  expect(device.getState().hapticImpactCount).toBe(1);
+});
+
+test('groups the digits of a custom number', async () => {
+  await renderApp({ settings: { emergencyNumber: '3000000001' } });
+
+  await pressControl('Emergency Call');
+
+  expect(screen.getByText('300 000 0001')).toBeOnTheScreen();
 });
 
 test('shows the number when the phone cannot call', async () => {

@@ -1,6 +1,7 @@
 import { assert, constantFrom, property, stringMatching } from 'fast-check';
 
-import { emergencyNumberFormSchema } from '../../src/domain/emergencyNumber';
+import { buildDialUrl } from '../../src/domain/dialUrl';
+import { emergencyNumberFormSchema, formatEmergencyNumber } from '../../src/domain/emergencyNumber';
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 function parseNumber(emergencyNumber: string) {
@@ -41,6 +42,25 @@ test('separators never change a number of 3 to 15 digits', () => {
         expect(parseNumber([...digits].join(separator)).data?.emergencyNumber).toBe(digits);
       },
     ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test.each([
+  ['123', '123'],
+  ['2000000', '200 0000'],
+  ['3000000001', '300 000 0001'],
+  ['+573000000001', '+57 300 000 0001'],
+  ['018000112137', '01 8000 112 137'],
+])('formats %s as %s', (phone, expected) => {
+  expect(formatEmergencyNumber(phone)).toBe(expected);
+});
+
+test('a formatted number dials the stored digits', () => {
+  assert(
+    property(stringMatching(/^\+?\d{3,15}$/), (phone) => {
+      expect(buildDialUrl(formatEmergencyNumber(phone))).toBe(`tel:${phone}`);
+    }),
     PROPERTY_OPTIONS,
   );
 });

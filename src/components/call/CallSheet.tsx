@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
-import { useSettings, useStores } from '../../hooks/useAppContext';
+import { useStores } from '../../hooks/useAppContext';
+import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
 import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -13,7 +14,7 @@ import { LargePhoneNumber } from './LargePhoneNumber';
 function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
   const { t } = useTranslation();
   const { dialPhone, closeSheet } = useStores().call;
-  const emergencyNumber = useSettings((settings) => settings.emergencyNumber);
+  const emergencyNumber = useEmergencyNumber();
   const isCityNumber = emergencyNumber === CITY_EMERGENCY_NUMBER;
   const footer = (
     <>

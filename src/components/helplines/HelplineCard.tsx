@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatContactPhone } from '../../domain/contactPhone';
 import type { Helpline } from '../../domain/directory';
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
 import { formatInlineText } from '../../domain/topicMarkdown';
@@ -40,7 +41,11 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
   function openWhatsapp(whatsappPhone: string): void {
     linking
       .openUrl(buildWhatsappUrl(whatsappPhone))
-      .catch(() => toast.showToast(t('helplines.whatsappFailed', { phone: whatsappPhone })));
+      .catch(() =>
+        toast.showToast(
+          t('helplines.whatsappFailed', { phone: formatContactPhone(whatsappPhone) }),
+        ),
+      );
   }
 
   return (
@@ -67,7 +72,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
           icon="call"
           label={t('common:call.callNumber', { phone: formatInlineText(phoneLabel) })}
           accessibilityHint={name}
-          onPress={() => call.dialPhone(phone)}
+          onPress={() => call.dialPhone(phoneLabel)}
           style={styles.button}
         />
         {whatsapp ? (

@@ -8,9 +8,9 @@ export const directory: typeof spanish = {
     refreshing: 'Refreshing…',
     current: 'Up to date',
     failed: 'Could not refresh',
-    failedHint: 'You can keep using this copy and try later with internet.',
+    failedHint: 'You can keep using this copy and try again when you are online.',
     currentMessage: 'The directory is up to date.',
-    failedMessage: 'Could not refresh. Try later with internet.',
+    failedMessage: 'Could not refresh. Try again when you are online.',
   },
   helplines: {
     traces:
