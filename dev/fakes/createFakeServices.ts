@@ -34,6 +34,7 @@ export function createFakeServices(device: FakeDevice): FakeServices {
     deviceLanguageCode,
     SafeAreaProvider: FakeSafeAreaProvider,
     hideSplashScreen: () => undefined,
+    moveScreenReaderFocus: () => undefined,
     readBundledDirectory() {
       device.setState({ bundledDirectoryReadAtMs: performance.now() });
       return bundledDirectory ?? require('../../assets/directory.json');

@@ -34,6 +34,12 @@ defineState('directory-home-retrying', async (app) => {
   await app.pressControl(app.t('directory:refresh.action'));
 });
 
+defineState('directory-home-toast', async (app) => {
+  await app.launchApp({ device: { directoryFault: 'fails' } });
+  await app.pressControl(app.t('directory:refresh.action'));
+  await app.scrollToText(app.t('call.longPressHint'));
+});
+
 defineState('directory-settings-refreshing', async (app) => {
   await openSettings(app, { device: { directoryFault: 'hangs' } }, 'directory:refresh.refreshing');
 });

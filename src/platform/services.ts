@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { DirectoryService } from '../api/directoryService';
 import type { GeoService } from '../api/geoService';
@@ -67,6 +68,7 @@ export interface Services extends StorageServices {
   deviceLanguageCode: string | null;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   hideSplashScreen(): void;
+  moveScreenReaderFocus(element: HostInstance): void;
   playHapticImpact(): void;
   /** Evaluates the bundled directory file on first call, which keeps it out of start-up. */
   readBundledDirectory(): unknown;

@@ -32,9 +32,6 @@ export function createPaperTheme(isDarkMode: boolean, reducesMotion: boolean): M
       outlineVariant: colors.outline,
       error: colors.danger,
       errorContainer: colors.dangerContainer,
-      inverseSurface: colors.text,
-      inverseOnSurface: colors.surface,
-      inversePrimary: colors.primaryContainer,
       backdrop: colors.backdrop,
     },
   };

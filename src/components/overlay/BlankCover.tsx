@@ -28,7 +28,8 @@ export function QuickExitCover(): ReactNode {
     <Pressable
       role="button"
       aria-label={t('quickExit.coverLabel')}
-      accessibilityActions={[{ name: 'longpress' }]}
+      // VoiceOver lists this as a custom action, under its name unless it has a label.
+      accessibilityActions={[{ name: 'longpress', label: t('actions.continue') }]}
       onAccessibilityAction={session.endQuickExit}
       onLongPress={session.endQuickExit}
       style={useStyles().cover}

@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useAppContext';
-import { radii, sizes } from '../../theme';
+import { makeStyles, radii, sizes, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
-const TOAST_DURATION_MS = 4000;
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 90;
 
 /** Shows below the header and lets touches through, so it never blocks a call button. */
 export function Toast(): ReactNode {
   const { toast } = useStores();
   const message = useStore(toast, (state) => state.message);
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   if (message === null) return null;
@@ -21,18 +25,36 @@ export function Toast(): ReactNode {
     <Snackbar
       key={message}
       visible
-      duration={TOAST_DURATION_MS}
+      duration={Math.max(MIN_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS)}
+      elevation={4}
       onDismiss={toast.hideToast}
+      // Only Android has live regions, and TalkBack would speak the announced message twice.
+      accessibilityLiveRegion="none"
       pointerEvents="none"
       wrapperStyle={[styles.wrapper, { top: insets.top + sizes.header }]}
       style={styles.toast}
     >
-      {message}
+      <View style={styles.row}>
+        <Icon name="information-circle" />
+        <AppText variant="control" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
     </Snackbar>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   wrapper: { bottom: 'auto' },
-  toast: { marginHorizontal: 16, marginTop: 0, borderRadius: radii.control },
-});
+  // Wider than the cards and outlined, so that it stands out on a white card and on a navy one.
+  toast: {
+    marginHorizontal: spacing.sm,
+    marginTop: 0,
+    borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+}));

@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createDirectoryService } from '../../api/directoryService';
@@ -67,6 +67,7 @@ export function createDeviceServices(): Services {
     SafeAreaProvider: ({ children }) =>
       createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, children),
     hideSplashScreen: () => SplashScreen.hide(),
+    moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     playHapticImpact: () => void impactAsync(ImpactFeedbackStyle.Heavy).catch(() => undefined),
     readBundledDirectory: () => require('../../../assets/directory.json'),
   };
