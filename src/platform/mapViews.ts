@@ -9,8 +9,9 @@ export type InstitutionMapProps = {
   region: MapRegion;
   pins: MapPin[];
   origin: Coordinates | null;
+  /** This pin never joins a cluster. */
   selectedPinId: string | null;
-  /** Receives null for a press outside every pin. */
+  /** The map centres a pressed pin. A press outside every pin passes null. */
   onSelectPin(pinId: string | null): void;
 };
 

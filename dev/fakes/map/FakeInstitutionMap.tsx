@@ -11,7 +11,7 @@ import {
 } from '../../../src/components/findHelp/MapMarkers';
 import { IconButton } from '../../../src/components/IconButton';
 import type { Coordinates } from '../../../src/domain/coordinates';
-import { getPinLabel } from '../../../src/domain/mapPins';
+import { getPinLabel, type MapPin } from '../../../src/domain/mapPins';
 import { getEnclosingRegion } from '../../../src/domain/mapRegion';
 import type { InstitutionMapProps } from '../../../src/platform/mapViews';
 import { spacing } from '../../../src/theme';
@@ -30,6 +30,13 @@ export function FakeInstitutionMap(props: InstitutionMapProps): ReactNode {
 
   function zoomMap(factor: number, { lat, lon }: Coordinates = region): void {
     setRegion({ lat, lon, latDelta: region.latDelta / factor, lonDelta: region.lonDelta / factor });
+  }
+
+  function selectPin({ id, coordinates }: MapPin): void {
+    onSelectPin(id);
+    // With no `latDelta`, the zoom level survives a change of height, as on a real map.
+    const lonDelta = projection.width / projection.pixelsPerDegree;
+    setRegion({ ...coordinates, latDelta: 0, lonDelta });
   }
 
   const panGesture = Gesture.Pan()
@@ -55,7 +62,7 @@ export function FakeInstitutionMap(props: InstitutionMapProps): ReactNode {
         key={pin.id}
         role="button"
         aria-label={isSinglePin ? getPinLabel(pin) : t('map.cluster', { pinCount })}
-        onPress={() => (isSinglePin ? onSelectPin(pin.id) : zoomMap(CLUSTER_ZOOM_FACTOR, center))}
+        onPress={() => (isSinglePin ? selectPin(pin) : zoomMap(CLUSTER_ZOOM_FACTOR, center))}
         style={getMarkerStyle(cluster.point)}
       >
         {isSinglePin ? (
@@ -66,6 +73,9 @@ export function FakeInstitutionMap(props: InstitutionMapProps): ReactNode {
       </Pressable>
     );
   }
+
+  const selectedPins = pins.filter(({ id }) => id === selectedPinId);
+  const otherPins = pins.filter(({ id }) => id !== selectedPinId);
 
   return (
     <View testID="institution-map" onLayout={handleLayout} style={StyleSheet.absoluteFill}>
@@ -83,7 +93,8 @@ export function FakeInstitutionMap(props: InstitutionMapProps): ReactNode {
           <OriginMarker />
         </View>
       )}
-      {clusterPins(pins, projection, MARKER_SIZE).map(renderCluster)}
+      {clusterPins(otherPins, projection, MARKER_SIZE).map(renderCluster)}
+      {clusterPins(selectedPins, projection, MARKER_SIZE).map(renderCluster)}
       <View style={styles.zoomButtons}>
         <IconButton icon="add" label="Zoom in" onPress={() => zoomMap(BUTTON_ZOOM_FACTOR)} />
         <IconButton

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { InstitutionEntry } from '../../domain/institutionIndex';
 import { createMapPins, getPinLabel } from '../../domain/mapPins';
@@ -15,12 +15,11 @@ type Props = {
   InstitutionMap: ComponentType<InstitutionMapProps>;
   entries: InstitutionEntry[];
   calendar: OpeningCalendar;
-  /** Floats over the top of the map. */
+  /** Floats over the top of the map while no pin is selected. */
   filterControl: ReactNode;
 };
 
-const MIN_MAP_HEIGHT = 240;
-
+/** A selected pin's cards go below the map, where they cover neither it nor the provider's logo. */
 export function ResultsMap({ InstitutionMap, entries, calendar, filterControl }: Props): ReactNode {
   const styles = useStyles();
   const origin = useOrigin();
@@ -31,25 +30,23 @@ export function ResultsMap({ InstitutionMap, entries, calendar, filterControl }:
   useAnnouncement(selectedPin ? getPinLabel(selectedPin) : null);
 
   return (
-    <View style={styles.map}>
-      <InstitutionMap
-        region={getResultsRegion(points, origin)}
-        pins={pins}
-        origin={origin}
-        selectedPinId={selectedPinId}
-        onSelectPin={setSelectedPinId}
-      />
-      <View style={styles.filterControl}>{filterControl}</View>
+    <View style={styles.container}>
+      <View style={[styles.map, selectedPin && styles.mapAboveCards]}>
+        <InstitutionMap
+          region={getResultsRegion(points, origin)}
+          pins={pins}
+          origin={origin}
+          selectedPinId={selectedPinId}
+          onSelectPin={setSelectedPinId}
+        />
+        {!selectedPin && <View style={styles.filterControl}>{filterControl}</View>}
+      </View>
       {selectedPin && (
-        <ScrollView
-          nestedScrollEnabled
-          style={styles.cards}
-          contentContainerStyle={styles.cardList}
-        >
+        <View style={styles.cards}>
           {selectedPin.entries.map((entry) => (
             <InstitutionCard key={entry.institution.id} entry={entry} calendar={calendar} />
           ))}
-        </ScrollView>
+        </View>
       )}
     </View>
   );
@@ -57,18 +54,21 @@ export function ResultsMap({ InstitutionMap, entries, calendar, filterControl }:
 
 const useStyles = makeStyles((colors) => ({
   // The negative margins cancel the padding of `screenContentStyle`.
+  container: { flexGrow: 1, marginHorizontal: -spacing.lg, marginBottom: -spacing.xxxl },
   map: {
     flexGrow: 1,
-    minHeight: MIN_MAP_HEIGHT,
-    marginHorizontal: -spacing.lg,
-    marginBottom: -spacing.xxxl,
+    minHeight: 240,
     overflow: 'hidden',
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.neutralContainer,
   },
+  mapAboveCards: { minHeight: 112, borderBottomWidth: 1 },
   filterControl: { position: 'absolute', top: spacing.sm, left: spacing.lg },
-  // The bottom offset keeps the map provider's logo visible.
-  cards: { position: 'absolute', right: 0, bottom: spacing.xxxl, left: 0, maxHeight: '66%' },
-  cardList: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  cards: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxxl,
+  },
 }));

@@ -11,7 +11,7 @@ import {
 } from '../../../components/findHelp/MapMarkers';
 import { getPinLabel } from '../../../domain/mapPins';
 import type { InstitutionMapProps } from '../../mapViews';
-import { CENTER_ANCHOR, toLatLng, useMapProps } from './useMapProps';
+import { CAMERA_ANIMATION_DURATION_MS, CENTER_ANCHOR, toLatLng, useMapProps } from './useMapProps';
 
 /** Turn off if fast zooming crashes iOS (react-native-map-clustering#292). */
 const IS_CLUSTERING_ENABLED = true;
@@ -52,16 +52,24 @@ export function InstitutionMap({
       ),
       ...pins.map((pin) => {
         const isSelected = pin.id === selectedPinId;
+        const coordinate = toLatLng(pin.coordinates);
         return (
           <Marker
             // Android redraws a marker's bitmap only on layout, so a selection remounts it.
             key={`${pin.id} ${isSelected}`}
-            coordinate={toLatLng(pin.coordinates)}
+            {...{ cluster: !isSelected }}
+            coordinate={coordinate}
             anchor={CENTER_ANCHOR}
             zIndex={isSelected ? 2 : 1}
             accessibilityLabel={getPinLabel(pin)}
             stopPropagation
-            onPress={() => onSelectPin(pin.id)}
+            onPress={() => {
+              onSelectPin(pin.id);
+              mapRef.current?.animateCamera(
+                { center: coordinate },
+                { duration: CAMERA_ANIMATION_DURATION_MS },
+              );
+            }}
           >
             <PinMarker pin={pin} isSelected={isSelected} />
           </Marker>

@@ -6,7 +6,7 @@ import type { Coordinates } from '../../../domain/coordinates';
 import type { MapRegion } from '../../../domain/mapRegion';
 import { useIsDarkMode } from '../../../theme';
 
-const REGION_ANIMATION_DURATION_MS = 250;
+export const CAMERA_ANIMATION_DURATION_MS = 250;
 
 /** Google Maps anchors a marker at its bottom edge by default; Apple Maps centres it. */
 export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -28,7 +28,7 @@ export function useMapProps(
   useEffect(() => {
     // On mount the map has no size yet, and Google Maps throws on a camera move without one.
     if (region === initialRegion) return;
-    mapRef.current?.animateToRegion(region, REGION_ANIMATION_DURATION_MS);
+    mapRef.current?.animateToRegion(region, CAMERA_ANIMATION_DURATION_MS);
   }, [mapRef, region, initialRegion]);
 
   return {
@@ -37,6 +37,8 @@ export function useMapProps(
     userInterfaceStyle: useIsDarkMode() ? 'dark' : 'light',
     // Android's toolbar opens Google Maps without the warning about its history.
     toolbarEnabled: false,
+    // Only Android would centre a pressed marker by itself.
+    moveOnMarkerPress: false,
     showsPointsOfInterests: false,
     pitchEnabled: false,
     rotateEnabled: false,
