@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../theme';
+import { spacing, type TextVariant, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
+  titleVariant?: TextVariant;
   description?: string | null;
   icon?: IconName;
   tone?: Tone;
@@ -23,6 +24,7 @@ type Props = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria
 
 export function ListRow({
   title,
+  titleVariant = 'bodyStrong',
   description,
   icon,
   tone,
@@ -36,7 +38,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
         {children}
       </View>

@@ -38,7 +38,12 @@ export function Screen({
   const footerPadding = isAboveTabBar ? spacing.xxxl : bottomInset + spacing.md;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the form gets that inset back.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} />
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {isScrollable ? (

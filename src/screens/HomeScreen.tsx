@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { BrandMark } from '../components/artwork/BrandMark';
 import { OutdatedDirectoryNotice } from '../components/directory/OutdatedDirectoryNotice';
@@ -14,8 +13,8 @@ import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { getDayPeriod } from '../domain/dayPeriod';
-import { useStores } from '../hooks/useAppContext';
 import { useAppName } from '../hooks/useAppName';
+import { useContacts } from '../hooks/useContacts';
 import { useCurrentTimeMs } from '../hooks/useCurrentTime';
 import { useHomeText } from '../hooks/useHomeText';
 import { useSizeClasses } from '../hooks/useSizeClasses';
@@ -26,7 +25,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation(['common', 'home']);
   const translateHomeText = useHomeText();
   const navigation = useNavigation();
-  const contactCount = useStore(useStores().contacts, (state) => state.data.length);
+  const contactCount = useContacts().length;
   const dayPeriod = getDayPeriod(useCurrentTimeMs(GREETING_REFRESH_INTERVAL_MS));
   const showsGreeting = !useSizeClasses().isShort;
 

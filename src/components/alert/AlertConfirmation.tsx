@@ -23,13 +23,14 @@ export function AlertConfirmation({ flow, isOnLockScreen }: Props): ReactNode {
 
   return (
     <>
+      {/* First, so that its action needs no scrolling on any screen. */}
+      {!isOnLockScreen && <MissingLocationNotice flow={flow} />}
       <Section title={t('recipientsTitle')}>
         <RecipientList contacts={flow.contacts} isOnLockScreen={isOnLockScreen} />
       </Section>
       <Section title={t('messageTitle')}>
         <MessageBubble message={message} tag={<LocationTag flow={flow} />} />
       </Section>
-      {!isOnLockScreen && <MissingLocationNotice flow={flow} />}
       <Footnote icon="chatbubble-outline">{t('composerNote')}</Footnote>
       {!isOnLockScreen && <Footnote icon="eye-off-outline">{t('traceNote')}</Footnote>}
     </>

@@ -10,11 +10,11 @@ import { formatTravelDuration, type Route, type TravelMode } from '../../domain/
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useSession } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
-import { makeStyles, spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { makeStyles } from '../../theme';
 import { Card } from '../Card';
 import { OfflineNotice } from '../findHelp/OfflineNotice';
 import { IconBadge } from '../IconBadge';
+import { ListRow } from '../ListRow';
 import { Tag, TagRow } from '../Tag';
 import { TRAVEL_MODE_ICONS } from './travelModeIcons';
 
@@ -40,20 +40,20 @@ export function RouteOverview({ route, mode, origin, destination }: Props): Reac
     <>
       {!isConnected && <OfflineNotice message={t('route.offlineMap')} />}
       <Card style={styles.card}>
-        <View style={styles.summary}>
-          <IconBadge tone="gradient" icon={TRAVEL_MODE_ICONS[mode]} />
-          <View style={styles.text}>
-            <AppText variant="heading">{duration}</AppText>
-            <AppText variant="caption">{distance}</AppText>
-            {rides.length > 0 && (
-              <TagRow>
-                {rides.map(({ line }, index) => (
-                  <Tag key={index} label={t('route.ride.line', { line })} />
-                ))}
-              </TagRow>
-            )}
-          </View>
-        </View>
+        <ListRow
+          leading={<IconBadge tone="gradient" icon={TRAVEL_MODE_ICONS[mode]} />}
+          title={duration}
+          titleVariant="heading"
+          description={distance}
+        >
+          {rides.length > 0 && (
+            <TagRow>
+              {rides.map(({ line }, index) => (
+                <Tag key={index} label={t('route.ride.line', { line })} />
+              ))}
+            </TagRow>
+          )}
+        </ListRow>
         {mapViews && isConnected && (
           <View style={styles.map}>
             <mapViews.RouteMap
@@ -71,13 +71,5 @@ export function RouteOverview({ route, mode, origin, destination }: Props): Reac
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  text: { flex: 1, gap: spacing.xxs },
   map: { height: ROUTE_MAP_HEIGHT, overflow: 'hidden', backgroundColor: colors.neutralContainer },
 }));

@@ -35,7 +35,7 @@ export const alert: typeof spanish = {
     included: 'With location',
     none: 'Without location',
     noFix: 'We could not find your location. You can type where you are in the SMS.',
-    servicesOff: 'Location is off on this phone. You can turn it on or send as it is.',
+    servicesOff: 'Location is off on this phone. You can turn it on or send without it.',
     permissionMissing: 'For the message to say where you are, it needs location permission.',
     allow: 'Allow location',
   },
@@ -60,7 +60,7 @@ export const alert: typeof spanish = {
   },
   history: {
     title: 'Alert history',
-    description: 'When you alerted and what happened',
+    description: 'Past alerts and what happened',
     emptyTitle: 'No alerts yet',
     emptyMessage: 'When you alert your network, the date and the outcome will show here.',
     limitNote: 'The last {{limit}} alerts are kept, on this phone only.',

@@ -61,7 +61,7 @@ export const contacts: typeof spanish = {
   picker: {
     action: 'Choose from my contacts',
     reason: 'We copy only the name and number you choose',
-    denied: 'There is no permission to see your contacts. You can type the details below.',
+    denied: 'The app has no permission to see your contacts. You can type the details below.',
     failed: 'We could not open your contacts. You can type the details below.',
     noPhone: 'That contact has no number. You can type it below.',
     choosePhone: 'Which number do you want to use?',

@@ -33,7 +33,7 @@ export const privacy: typeof spanish = {
     alert: {
       title: 'To your support network',
       description:
-        'Only the SMS that you send, with the time and your location. It goes through your carrier, and they may see who else you sent it to.',
+        'Only the SMS that you send, with the time and your location. It goes through your carrier, and your contacts may see who else you sent it to.',
     },
     calls: {
       title: 'Calls and messages',
@@ -51,7 +51,7 @@ export const privacy: typeof spanish = {
     },
     deletion: {
       title: 'Deleting your data does not remove these traces',
-      description: 'These traces are outside the app, and it cannot remove them.',
+      description: 'The app cannot delete what is stored outside it.',
     },
     spyware: {
       title: 'Being watched or forced',
@@ -67,6 +67,6 @@ export const privacy: typeof spanish = {
   monitoring: {
     title: 'If you think your phone is watched',
     message:
-      'It is safer to ask for help from one that this person has never used. Removing spyware can alert them, so it helps to prepare your safety plan first.',
+      'It is safer to ask for help from a phone that person has never used. Removing spyware can alert them, so it helps to prepare your safety plan first.',
   },
 };

@@ -11,7 +11,7 @@ export const settings: typeof spanish = {
     'You can carry on, but this setting was not saved. Check that the phone has free space.',
   pin: {
     create: 'Create a PIN',
-    disabled: 'The app now opens without a PIN',
+    disabled: 'The app opens without a PIN',
     change: 'Change the PIN',
     enabled: 'The PIN is on',
     remove: 'Remove the PIN',
@@ -70,7 +70,7 @@ export const settings: typeof spanish = {
       streets: 'Streets and one Fiscalía site',
       transit: 'Routes and stops',
       neighborhoods: 'Neighbourhoods',
-      localities: 'Localities and sectors',
+      localities: 'Localidades and sectors',
       typeface: 'Figtree typeface',
       icons: 'Ionicons',
     },

@@ -32,7 +32,7 @@ export const findHelp = {
       'Sin tu ubicación también funciona: puedes escribir una dirección o un barrio.',
     permission_blocked:
       'La app no tiene permiso para usar tu ubicación. Puedes escribir una dirección o un barrio.',
-    no_fix: 'No pudimos ubicarte. Revisa si la ubicación está prendida, o escribe una dirección.',
+    no_fix: 'No pudimos ubicarte. Revisa si la ubicación está encendida, o escribe una dirección.',
     not_found: 'No encontramos esa dirección. Prueba con el barrio, o así: Cra 24 # 18-90 Sur.',
     offline:
       'Para ubicar una dirección hace falta internet. En la lista puedes buscar por localidad.',

@@ -31,7 +31,7 @@ export const institution = {
   hours: {
     unknownTitle: 'No tenemos su horario',
     unknown: 'Si puedes, pregunta antes de ir.',
-    closes: 'Hoy cierra: {{time}}',
+    closes: 'Cierra hoy, {{time}}',
     opensToday: 'Abre hoy, {{time}}',
     opensTomorrow: 'Abre mañana, {{time}}',
     opensOnWeekday: 'Abre el {{weekday}}, {{time}}',

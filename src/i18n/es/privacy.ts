@@ -31,7 +31,7 @@ export const privacy = {
     alert: {
       title: 'A tu red de apoyo',
       description:
-        'Solo el SMS que tú envías, con la hora y tu ubicación. Pasa por tu operador, y pueden ver a quién más se lo mandaste.',
+        'Solo el SMS que tú envías, con la hora y tu ubicación. Pasa por tu operador, y tus contactos pueden ver a quién más se lo mandaste.',
     },
     calls: {
       title: 'Llamadas y mensajes',
@@ -48,8 +48,8 @@ export const privacy = {
         'El nombre Albor y su ícono se ven en tu teléfono y en el historial de la tienda, también en modo discreto.',
     },
     deletion: {
-      title: 'Borrar tus datos no los quita',
-      description: 'Estos rastros están fuera de la app, y ella no puede borrarlos.',
+      title: 'Borrar tus datos no quita estos rastros',
+      description: 'La app no puede borrar lo que queda fuera de ella.',
     },
     spyware: {
       title: 'Que te vigilen o te obliguen',

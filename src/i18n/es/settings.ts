@@ -9,7 +9,7 @@ export const settings = {
     'Puedes seguir, pero este ajuste no se guardó. Revisa si el teléfono tiene espacio.',
   pin: {
     create: 'Crear un PIN',
-    disabled: 'Ahora la app abre sin PIN',
+    disabled: 'La app abre sin PIN',
     change: 'Cambiar el PIN',
     enabled: 'El PIN está activado',
     remove: 'Quitar el PIN',
