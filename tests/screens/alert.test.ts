@@ -61,9 +61,14 @@ test('shows the recipients and the message while the fix is pending', async () =
 });
 
 test('shows no permission prompt by itself', async () => {
-  const { device, getMessages } = await sendAlert({ locationPermission: 'undetermined' });
+  const { device } = await sendAlert({ locationPermission: 'undetermined' });
 
   expect(device.getState().locationPromptCount).toBe(0);
+});
+
+test('sends without a link when the permission is missing', async () => {
+  const { getMessages } = await sendAlert({ locationPermission: 'undetermined' });
+
   expect(getMessages()).toEqual([MESSAGE_WITHOUT_LINK]);
 });
 
@@ -196,10 +201,15 @@ test('calls the emergency line from the outcome', async () => {
   expect(device.getState().openedUrls).toEqual(['tel:123']);
 });
 
-test('sends when the history is unreadable, and says that the alert was not saved', async () => {
+test('sends when the history is unreadable', async () => {
   const { getMessages } = await sendAlert({}, { corruptRecordNames: ['alertEvents'] });
 
   expect(getMessages()).toEqual([MESSAGE]);
+});
+
+test('reports an alert that was not saved to the history', async () => {
+  await sendAlert({}, { corruptRecordNames: ['alertEvents'] });
+
   expect(screen.getByText(/could not be saved to the history/)).toBeOnTheScreen();
 });
 

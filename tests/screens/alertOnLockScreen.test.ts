@@ -66,9 +66,14 @@ test('sends separately to a contact identified by position', async () => {
   expect(device.getState().composedMessages[1]?.phones).toEqual(['+573000000002']);
 });
 
-test('both steps use neutral words in discreet mode', async () => {
+test('the confirm step uses neutral words in discreet mode', async () => {
   await openLockScreenAlert({ discreetMode: true });
+
   expect(countMatches(NON_NEUTRAL_TEXT)).toBe(0);
+});
+
+test('the outcome uses neutral words in discreet mode', async () => {
+  await openLockScreenAlert({ discreetMode: true });
 
   await pressControl('Send');
 

@@ -72,7 +72,7 @@ test('a failed save is reported and keeps the typed text', async () => {
   expect(screen.getByLabelText('Your text')).toHaveDisplayValue('Come now');
 });
 
-test('Back asks before it drops an edited text', async () => {
+test('Back asks before it discards an edited text', async () => {
   await openTemplateEditor();
   await typeText('Your text', 'Come now');
 

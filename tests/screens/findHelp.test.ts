@@ -83,10 +83,15 @@ describe('origin', () => {
     expect(screen.queryByText(OFFLINE_NOTICE)).toBeNull();
   });
 
-  test('a refused address search shows the offline notice and keeps her text', async () => {
+  test('a refused address search shows the offline notice', async () => {
     await openFindHelp({ geoFault: 'refuses' });
     await submitAddress('Kennedy');
     expect(screen.getByText(OFFLINE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('a refused address search keeps the typed text', async () => {
+    await openFindHelp({ geoFault: 'refuses' });
+    await submitAddress('Kennedy');
     expect(screen.getByLabelText('Address or barrio')).toHaveDisplayValue('Kennedy');
   });
 });
@@ -178,7 +183,7 @@ describe('map', () => {
     expect(getListedNames()).toEqual(['Comisaría Sur']);
   });
 
-  test('gives way to the list when the connection drops', async () => {
+  test('falls back to the list when the connection drops', async () => {
     const { setDeviceState } = await openFindHelp();
     await pressControl('Map', 'radio');
     await setDeviceState({ isConnected: false });

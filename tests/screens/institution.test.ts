@@ -70,7 +70,7 @@ describe('detail', () => {
     expect(device.getState().openedUrls).toEqual(['geo:0,0?q=4.62000,-74.07600']);
   });
 
-  test('says so when the phone has no maps app', async () => {
+  test('reports a missing maps app', async () => {
     await openInstitution('Comisaría Sur', { canOpenUrls: false });
     await pressControl('Open in maps app');
     expect(screen.getByText(/No maps app could be opened/)).toBeOnTheScreen();

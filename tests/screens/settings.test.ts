@@ -38,14 +38,31 @@ test('a cancelled deletion keeps the data', async () => {
   expect(device.getState().storedValues).toEqual(storedValues);
 });
 
+test('Android Back closes the confirmation and keeps Settings open', async () => {
+  const { pressBack } = await openSettings();
+  await pressControl('Delete all my data');
+
+  await pressBack();
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('the chosen language applies at once', async () => {
+  await openSettings();
+  await pressControl('Language');
+
+  await pressControl('Español', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Idioma' })).toBeOnTheScreen();
+});
+
 test('the chosen language overrides the language of the device after a restart', async () => {
   const { restartApp } = await openSettings();
-
   await pressControl('Language');
   await pressControl('Español', 'radio');
-  expect(screen.getByRole('heading', { name: 'Idioma' })).toBeOnTheScreen();
 
   await restartApp();
+
   expect(screen.getByText('Alertar a mi red')).toBeOnTheScreen();
 });
 

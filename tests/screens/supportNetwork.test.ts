@@ -113,7 +113,7 @@ test('a failed save is reported and keeps the typed values', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rosa');
 });
 
-test('Back asks before it drops typed values', async () => {
+test('Back asks before it discards typed values', async () => {
   const { pressBack } = await openNewContactForm();
   await typeText('Name', 'Rosa');
 
@@ -134,9 +134,16 @@ test('Discard closes the form without saving', async () => {
 });
 
 test('offers the location permission after the first contact', async () => {
+  await openNewContactForm({ contacts: [] });
+
+  await saveContact('Rosa', '300 000 0020');
+
+  expect(screen.getByText(LOCATION_OFFER_TITLE)).toBeOnTheScreen();
+});
+
+test('accepting the offer requests the location permission', async () => {
   const { device } = await openNewContactForm({ contacts: [] });
   await saveContact('Rosa', '300 000 0020');
-  expect(screen.getByText(LOCATION_OFFER_TITLE)).toBeOnTheScreen();
 
   await pressControl('Allow location');
 
@@ -177,6 +184,15 @@ test('a picked contact with several numbers offers a choice', async () => {
   await pressControl('300 000 0021');
 
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('300 000 0021');
+});
+
+test('Android Back closes the choice of numbers and keeps the form', async () => {
+  const phones = ['3000000020', '3000000021'];
+  const { pressBack } = await pickContact({ kind: 'picked', name: 'Rosa', phones });
+
+  await pressBack();
+
+  expect(screen.getByRole('heading', { name: 'New contact' })).toBeOnTheScreen();
 });
 
 test('explains a picked contact without a number', async () => {
