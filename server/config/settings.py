@@ -16,9 +16,8 @@ DEBUG = env.bool("DJANGO_DEBUG", default=False)
 # The server signs nothing (no sessions, cookies or tokens), so the key need not be stable.
 SECRET_KEY = get_random_secret_key()
 # In development, a phone reaches the server by its LAN address.
-ALLOWED_HOSTS = env.list(
-    "DJANGO_ALLOWED_HOSTS", default=["*"] if DEBUG else ["localhost", "127.0.0.1"]
-)
+default_hosts = ["*"] if DEBUG else ["localhost", "127.0.0.1"]
+ALLOWED_HOSTS = [host.strip() for host in env.list("DJANGO_ALLOWED_HOSTS", default=default_hosts)]
 
 CONTENT_DIRECTORY = BASE_DIR / "content"
 # How long a worker may serve the previous directory after an import.

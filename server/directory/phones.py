@@ -7,11 +7,13 @@ SHORT_CODE = r"1[0-9]{2}"
 LANDLINE = r"60[0-9]{8}"
 MOBILE = r"3[0-9]{9}"
 TOLL_FREE = r"018000[0-9]{6}"
+# Includes typographic dashes, and the invisible direction marks around a number copied from a chat.
+SEPARATOR = r"[\s().,'\-\u2010-\u2015\u200e\u202a-\u202e]"
 
 
 def strip_phone_formatting(text: str) -> str:
     """Removes separators and the country code."""
-    digits = re.sub(r"[\s().,'-]", "", text)
+    digits = re.sub(SEPARATOR, "", text)
     return re.sub(r"^\+?57(?=[0-9]{10}$)", "", digits)
 
 

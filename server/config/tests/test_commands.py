@@ -53,6 +53,12 @@ def test_an_invalid_rate_limit_fails_at_startup():
     assert "RATE_LIMIT is '600'" in result.stderr
 
 
+def test_allowed_hosts_may_have_spaces_after_commas():
+    result = run_manage("diffsettings", DJANGO_ALLOWED_HOSTS="api.example.org, localhost")
+
+    assert "ALLOWED_HOSTS = ['api.example.org', 'localhost']" in result.stdout
+
+
 def test_a_relative_tiles_directory_starts_at_the_server_directory():
     result = run_manage("diffsettings", ROUTING_TILES_DIRECTORY="tiles")
 

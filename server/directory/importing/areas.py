@@ -18,7 +18,10 @@ AREA_COLUMNS = ["name", "kind", "locality", "lat", "lon"]
 
 class AreaSerializer(serializers.Serializer[Record]):
     name = serializers.CharField(max_length=100)
-    kind = serializers.ChoiceField(choices=AreaKind.values)
+    kind = serializers.ChoiceField(
+        AreaKind.values,
+        error_messages={"invalid_choice": f"Expected one of {', '.join(AreaKind.values)}."},
+    )
     locality = serializers.CharField(max_length=100)
     lat = CoordinateField(LATITUDE_BOUNDS, other_axis_bounds=LONGITUDE_BOUNDS)
     lon = CoordinateField(LONGITUDE_BOUNDS, other_axis_bounds=LATITUDE_BOUNDS)

@@ -32,51 +32,68 @@ class CsvRow:
 def read_csv_table(path: Path, columns: list[str], errors: ErrorCollector) -> list[CsvRow]:
     """Returns the non-empty rows below the header. Columns other than `columns` are ignored.
 
-    A malformed row is reported to `errors` and omitted. An unreadable file gives no rows.
+    A file that is unreadable or has malformed rows is reported to `errors` and gives no rows, so
+    that references to its rows cause no further errors.
     """
-    rows: list[CsvRow] = []
     with errors.collect_errors():
-        try:
-            rows = _read_rows(path, columns, errors)
-        except csv.Error as error:
-            errors.add_error(path.name, f"Malformed CSV: {error}.")
+        return _read_rows(path, columns)
+    return []
+
+
+def _read_rows(path: Path, columns: list[str]) -> list[CsvRow]:
+    (header_row_number, names), *data_rows = _parse_file(path, columns)
+    header = ["_".join(name.lower().split()) for name in names]
+    _check_header(header, columns, location=f"{path.name}, row {header_row_number}")
+    if not data_rows:
+        raise ContentError(f"{path.name}: The file has no data rows.")
+
+    rows = []
+    row_errors = ErrorCollector()
+    for row_number, values in data_rows:
+        row = CsvRow(path.name, row_number, dict(zip(header, values, strict=False)))
+        with row_errors.collect_errors():
+            _check_row(row, columns, surplus_values=values[len(header) :])
+        rows.append(row)
+    row_errors.raise_errors()
     return rows
 
 
-def _read_rows(path: Path, columns: list[str], errors: ErrorCollector) -> list[CsvRow]:
+def _parse_file(path: Path, columns: list[str]) -> list[tuple[int, list[str]]]:
+    """Returns the number and the values of each non-empty row, starting with the header."""
     lines = list(io.StringIO(read_text_file(path)))
     if not lines:
         raise ContentError(f"{path.name}: The file is empty.")
     header_index = _find_header_index(lines, columns)
-    delimiter = csv.Sniffer().sniff(lines[header_index], DELIMITERS).delimiter
-    reader = csv.reader(lines[header_index:], delimiter=delimiter, skipinitialspace=True)
-
-    header = ["_".join(name.lower().split()) for name in next(reader)]
-    _check_header(header, columns, location=f"{path.name}, row {header_index + 1}")
-    values_by_row_number = {
-        row_number: [value.replace("\N{NO-BREAK SPACE}", " ").strip() for value in values]
-        for row_number, values in enumerate(reader, start=header_index + 2)
-        if "".join(values).strip()
-    }
-    if not values_by_row_number:
-        raise ContentError(f"{path.name}: The file has no data rows.")
+    if header_index is None:
+        raise ContentError(f"{path.name}: No header row. Expected {', '.join(columns)}.")
 
     rows = []
-    for row_number, values in values_by_row_number.items():
-        row = CsvRow(path.name, row_number, dict(zip(header, values, strict=False)))
-        with errors.collect_errors():
-            _check_row(row, columns, surplus_values=values[len(header) :])
-            rows.append(row)
+    row_number = header_index + 1
+    try:
+        delimiter = csv.Sniffer().sniff(lines[header_index], DELIMITERS).delimiter
+        # Without `strict`, an unclosed quotation mark makes the remaining rows one cell.
+        for raw_values in csv.reader(
+            lines[header_index:], delimiter=delimiter, skipinitialspace=True, strict=True
+        ):
+            values = [value.replace("\N{NO-BREAK SPACE}", " ").strip() for value in raw_values]
+            if any(values):
+                rows.append((row_number, values))
+            row_number += 1
+    except csv.Error as error:
+        raise ContentError(
+            f"{path.name}, row {row_number}: Malformed CSV: {error}. "
+            "Check the row's quotation marks and delimiters."
+        ) from error
     return rows
 
 
-def _find_header_index(lines: list[str], columns: list[str]) -> int:
+def _find_header_index(lines: list[str], columns: list[str]) -> int | None:
     """The header is the line that names the most `columns`; a title may precede it."""
     match_counts = [
         len(set(columns) & set(re.findall(r"\w+", line.lower())))
         for line in lines[:MAX_HEADER_LINE_NUMBER]
     ]
-    return match_counts.index(max(match_counts))
+    return match_counts.index(max(match_counts)) if any(match_counts) else None
 
 
 def _check_header(header: list[str], columns: list[str], location: str) -> None:

@@ -13,8 +13,9 @@ from directory.phones import strip_phone_formatting
 from directory.serializers import Record
 
 SCREEN_NAMES = {"helplines", "safety-plan", "self-check", "settings", "support-network"}
-UNSUPPORTED_NODE_TYPES = {"image", "html_block", "html_inline", "table"}
+UNSUPPORTED_NODE_TYPES = {"code_block", "fence", "image", "html_block", "html_inline", "table"}
 PHONE_LINK = re.compile(r"(?:tel:|https://wa\.me/)(.*)")
+UNPARSED_LINK = re.compile(r"\[[^\[\]]*\] ?\([^()]*\)")
 # Seven or more digits, other than a range of years.
 LONG_NUMBER = r"\b(?!(?:19|20)\d\d-20\d\d\b)(\d(?:[ ()-]{0,2}\d){6,})"
 # A short code needs a preceding word that tells it from the number of an article.
@@ -62,11 +63,14 @@ def check_topic(topic: SourceRecord, allowed: AllowedReferences, errors: ErrorCo
 def _find_markdown_errors(markdown: str, allowed: AllowedReferences) -> Iterator[str]:
     for node in SyntaxTreeNode(MARKDOWN_PARSER.parse(markdown)).walk():
         if node.type in UNSUPPORTED_NODE_TYPES:
-            yield f"The app does not render Markdown of type '{node.type}'."
+            yield f"Markdown of type '{node.type}' is not supported."
         elif node.type == "link":
             yield from _find_link_errors(str(node.attrs["href"]), _get_text(node), allowed)
         elif node.type == "inline":
-            for number in _find_phone_numbers(_get_text(node)):
+            text = _get_text(node)
+            for link in UNPARSED_LINK.findall(text):
+                yield f"'{link}' is not a valid link. Expected [label](target), without spaces."
+            for number in _find_phone_numbers(text):
                 if number not in allowed.phone_numbers:
                     yield f"The phone number {number} is not a listed helpline."
 

@@ -1,10 +1,12 @@
 """Reads `<id>.es.md` and `<id>.en.md`: YAML front matter, then the Markdown body."""
 
+import re
 from functools import partial
 from pathlib import Path
 
 import frontmatter
 import yaml
+from frontmatter.default_handlers import YAMLHandler
 
 from directory.importing.errors import ContentError, ErrorCollector
 from directory.importing.files import read_text_file
@@ -12,6 +14,7 @@ from directory.importing.records import ENGLISH_PATH, FieldPath, SourceRecord, f
 from directory.serializers import Record, RightsTopicSerializer
 
 LANGUAGE_SUFFIXES = (".es.md", ".en.md")
+QUOTING_HINT = "Put a value that contains ':' or '#' in double quotation marks."
 FIELD_NAMES_BY_KEY = {
     format_snake_case((name,)): name for name in RightsTopicSerializer().get_fields()
 }
@@ -42,11 +45,17 @@ def _list_topic_ids(topics_directory: Path, errors: ErrorCollector) -> list[str]
 
 
 def _read_topic_file(path: Path) -> Record:
+    text = read_text_file(path)
     try:
-        metadata, body = frontmatter.parse(read_text_file(path))
+        metadata, body = frontmatter.parse(text)
     except (yaml.YAMLError, ValueError) as error:
         reason = " ".join(str(error).split())
-        raise ContentError(f"{path.name}: Invalid front matter: {reason}") from error
+        raise ContentError(
+            f"{path.name}: Invalid front matter: {reason}. {QUOTING_HINT}"
+        ) from error
+    if not metadata:
+        raise ContentError(f"{path.name}: Expected front matter between two '---' lines.")
+    _check_trailing_comments(text, path.name)
 
     # A key without a value counts as missing.
     topic = {
@@ -55,6 +64,16 @@ def _read_topic_file(path: Path) -> Record:
         if metadata.get(key) is not None
     }
     return {**topic, "body": body}
+
+
+def _check_trailing_comments(text: str, file_name: str) -> None:
+    """YAML reads the unquoted address `Calle 26 # 57-83` as `Calle 26` and a comment."""
+    front_matter, _ = YAMLHandler().split(text.strip())
+    for token in yaml.scan(front_matter):
+        if not (isinstance(token, yaml.ScalarToken) and token.plain and token.end_mark):
+            continue
+        if comment := re.match(r" +(#.*)", front_matter[token.end_mark.index :]):
+            raise ContentError(f"{file_name}: '{comment[1]}' is read as a comment. {QUOTING_HINT}")
 
 
 def _locate_field(topic_id: str, path: FieldPath) -> str:

@@ -24,7 +24,7 @@ def test_normalizes_a_cell(content_directory, column, value, expected_value):
     [
         ("name", "", "may not be blank"),
         ("name", "La", "other than an article"),
-        ("kind", "town", "not a valid choice"),
+        ("kind", "town", "Expected one of locality, upz"),
         ("locality", "tunjuelito", "Unknown locality 'tunjuelito'"),
         ("lat", "nan", "Expected decimal degrees"),
         ("lon", "74.151", "outside Bogotá"),

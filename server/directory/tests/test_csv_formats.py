@@ -34,6 +34,7 @@ EQUIVALENT_FILES = {
 }
 UNREADABLE_FILES = {
     "The file is empty": b"",
+    "No header row": CLEAN_CSV.splitlines()[1].encode(),
     "no data rows": CLEAN_CSV.splitlines()[0].encode(),
     "row 1: Missing columns: address": CLEAN_CSV.replace("address", "direccion").encode(),
     "row 1: Repeated columns: phone": format_csv([INSTITUTION_ROW | {"Phone": "123"}]).encode(),
@@ -64,6 +65,23 @@ def test_a_missing_file_gives_one_error(content_directory, file_name):
     (content_directory / file_name).unlink()
 
     assert list_errors(content_directory) == [f"{content_directory / file_name}: No such file."]
+
+
+def test_an_unclosed_quotation_mark_does_not_drop_the_following_rows(content_directory):
+    header, row = CLEAN_CSV.splitlines()
+    text = f'{header},notas\n{row},"Llamar el lunes\n{row}\n'
+    (content_directory / "institutions.csv").write_bytes(text.encode())
+
+    [error] = list_errors(content_directory)
+    assert error.startswith("institutions.csv, row 2: Malformed CSV")
+
+
+def test_a_malformed_helpline_row_causes_no_topic_errors(content_directory):
+    path = content_directory / "helplines.csv"
+    path.write_bytes(path.read_bytes().replace(b"linea-123,", b"#REF!,"))
+
+    [error] = list_errors(content_directory)
+    assert "column id: #REF! is a spreadsheet formula error" in error
 
 
 def test_row_numbers_count_the_title_and_empty_rows(content_directory):

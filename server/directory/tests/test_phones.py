@@ -13,7 +13,16 @@ from directory.phones import (
 )
 
 
-@pytest.mark.parametrize("text", ["(601) 380 8400", "+57 601-380-8400", "6.013.808.400"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "(601) 380 8400",
+        "+57 601-380-8400",
+        "6.013.808.400",
+        "601 380–8400",
+        "\u202a601 3808400\u202c",
+    ],
+)
 def test_strips_separators_and_the_country_code(text):
     assert parse_phone(text) == "6013808400"
 

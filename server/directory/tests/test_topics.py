@@ -39,6 +39,9 @@ def test_accepts_known_links_helplines_and_citations(content_directory, body):
         ("Su número es 380 8401.", "3808401 is not a listed helpline"),
         ("![foto](https://example.org/a.png)", "'image'"),
         ("<div>texto</div>", "'html_block'"),
+        ("Texto\n\n    Llama al 143.", "'code_block'"),
+        ("[Línea](tel: 123)", "'[Línea](tel: 123)' is not a valid link"),
+        ("[Línea] (tel:123)", "is not a valid link"),
     ],
 )
 def test_rejects_an_invalid_body_with_the_cause(content_directory, language, body, expected_cause):
@@ -83,6 +86,28 @@ def test_rejects_malformed_front_matter(content_directory):
 
     [error] = list_errors(content_directory)
     assert error.startswith("protection.es.md: Invalid front matter:")
+
+
+def test_rejects_a_file_without_front_matter(content_directory):
+    (content_directory / "topics" / "protection.es.md").write_text("Texto")
+
+    assert list_errors(content_directory) == [
+        "protection.es.md: Expected front matter between two '---' lines."
+    ]
+
+
+def test_rejects_an_unquoted_address_that_yaml_truncates(content_directory):
+    text = "---\nsummary: Ve a la Calle 26 # 57-83.\n---\nTexto"
+    (content_directory / "topics" / "protection.es.md").write_text(text)
+
+    [error] = list_errors(content_directory)
+    assert error.startswith("protection.es.md: '# 57-83.' is read as a comment.")
+
+
+def test_accepts_a_quoted_address(content_directory):
+    write_topic(content_directory, "es", summary="Ve a la Calle 26 # 57-83.")
+
+    assert load_topic(content_directory)["summary"] == "Ve a la Calle 26 # 57-83."
 
 
 def test_rejects_a_file_name_without_a_language(content_directory):
