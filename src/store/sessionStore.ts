@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { shouldLockAfterBackground } from '../domain/backgroundLock';
+import { shouldLockAfterBackground, type ClockReading } from '../domain/backgroundLock';
 import { hasPin } from '../domain/settings';
 import type { LifecycleState } from '../platform/services';
 import type { StorageStatus } from '../storage/encryptedStorage';
@@ -23,6 +23,10 @@ export type SessionStore = StoreApi<SessionState> & {
   endQuickExit(): void;
 };
 
+function readClocks(): ClockReading {
+  return { wallMs: Date.now(), monotonicMs: performance.now() };
+}
+
 export function createSessionStore(
   settings: SettingsStore,
   initialLifecycleState: LifecycleState,
@@ -35,7 +39,7 @@ export function createSessionStore(
     isExited: false,
   }));
   // Timers stop in the background, so the duration comes from timestamps.
-  let backgroundedAtMs: number | null = null;
+  let backgroundedAt: ClockReading | null = null;
 
   function lockIfPinSet(): void {
     if (hasPin(settings.getState().data)) store.setState({ isLocked: true });
@@ -48,10 +52,10 @@ export function createSessionStore(
   }
 
   function setLifecycleState(lifecycleState: LifecycleState): void {
-    if (lifecycleState === 'background') backgroundedAtMs ??= Date.now();
-    if (lifecycleState === 'active' && backgroundedAtMs !== null) {
-      if (shouldLockAfterBackground(Date.now() - backgroundedAtMs)) lockIfPinSet();
-      backgroundedAtMs = null;
+    if (lifecycleState === 'background') backgroundedAt ??= readClocks();
+    if (lifecycleState === 'active' && backgroundedAt !== null) {
+      if (shouldLockAfterBackground(backgroundedAt, readClocks())) lockIfPinSet();
+      backgroundedAt = null;
       endQuickExit();
     }
     store.setState({ lifecycleState });

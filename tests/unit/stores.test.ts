@@ -101,3 +101,15 @@ test('addContact refuses an eleventh contact', async () => {
 
   expect(await contacts.addContact(details)).toBe(false);
 });
+
+test('locks when the clock is set back to the start of the time in the background', async () => {
+  const { session } = await createUnlockedStores({ pin: TEST_PIN });
+  const backgroundedAtMs = Date.now();
+  session.setLifecycleState('background');
+  jest.advanceTimersByTime(60_000);
+
+  jest.setSystemTime(backgroundedAtMs);
+  session.setLifecycleState('active');
+
+  expect(session.getState().isLocked).toBe(true);
+});
