@@ -25,7 +25,6 @@ export function createHttpClient({
     // The system's HTTP cache is unencrypted and outlives "Delete all my data".
     headers: { ...headers, 'Cache-Control': 'no-store' },
     validateStatus: () => true,
-    maxContentLength: MAX_RESPONSE_BYTES,
   });
 
   return {
