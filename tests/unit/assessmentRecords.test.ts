@@ -14,12 +14,13 @@ import {
 import { restoreProgress } from '../../src/domain/assessmentDraft';
 import { findPreviousAssessment, getNewSigns } from '../../src/domain/assessmentHistory';
 import { getQuestions } from '../../src/domain/questions';
-import { isSignId } from '../../src/domain/signs';
+import { SIGNS } from '../../src/domain/signs';
 import { createEncryptedStorage } from '../../src/storage/encryptedStorage';
 import { createAssessmentsStore } from '../../src/store/assessmentsStore';
 
 const ANDROID_VALUE_LIMIT_BYTES = 2_000_000;
 const NEW_ASSESSMENT = createSampleAssessment('private', {}, '2027-01-13T14:41:00.000Z');
+// Append only: saved assessments refer to these ids.
 const PUBLISHED_SIGN_IDS = `
   strangulation weapon weapon_or_chemical death_threat serious_threat self_harm sexual_violence
   sexual_assault fear_for_life physical_violence physical_attack separation partner_pursuit stalking
@@ -79,8 +80,8 @@ describe('saved assessments', () => {
     },
   );
 
-  test('every sign that a saved assessment can hold is still defined', () => {
-    expect(PUBLISHED_SIGN_IDS.filter((id) => !isSignId(id))).toEqual([]);
+  test('SIGNS defines exactly the published sign ids', () => {
+    expect(new Set(Object.keys(SIGNS))).toEqual(new Set(PUBLISHED_SIGN_IDS));
   });
 });
 
