@@ -16,7 +16,7 @@ const DIGIT_GROUP_PATTERNS = [
 
 export type EmergencyNumberError = 'invalidCharacters' | 'invalidLength';
 
-export function normalizeEmergencyNumber(text: string): string {
+function normalizeEmergencyNumber(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '').replace(SHORT_CODE_PREFIX_PATTERN, '');
 }
 
