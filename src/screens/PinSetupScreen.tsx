@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,19 +34,14 @@ export function PinSetupScreen({ navigation, route }: ScreenProps<'PinSetup'>): 
     footer: <EmergencyCallButton />,
   };
   const isRemoving = intent === 'remove';
-  return (
-    <>
-      <StatusBar style="light" />
-      {isRemoving || needsCurrentPin ? (
-        <PinVerification
-          {...slots}
-          title={t('currentPinTitle')}
-          message={t(isRemoving ? 'remove.message' : 'change.message')}
-          onVerified={isRemoving ? confirmRemoval : () => setNeedsCurrentPin(false)}
-        />
-      ) : (
-        <PinCreation {...slots} title={t(`${intent}.title`)} onSaved={finishSetup} />
-      )}
-    </>
+  return isRemoving || needsCurrentPin ? (
+    <PinVerification
+      {...slots}
+      title={t('currentPinTitle')}
+      message={t(isRemoving ? 'remove.message' : 'change.message')}
+      onVerified={isRemoving ? confirmRemoval : () => setNeedsCurrentPin(false)}
+    />
+  ) : (
+    <PinCreation {...slots} title={t(`${intent}.title`)} onSaved={finishSetup} />
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '../components/artwork/BrandMark';
 import { Button } from '../components/Button';
+import { HeaderBackground } from '../components/overlay/HeaderBackground';
 import { useEmergencyCall } from '../hooks/useEmergencyCall';
 import { makeStyles, spacing } from '../theme';
 
@@ -16,6 +17,7 @@ export function SplashScreen(): ReactNode {
   const { openConfirmSheet, dialImmediately } = useEmergencyCall();
   return (
     <View style={styles.screen}>
+      <HeaderBackground isGradient />
       <BrandMark size={120} color="onBrand" />
       <Button
         variant="tonal"

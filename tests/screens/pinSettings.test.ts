@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_CONTACTS } from '../../dev/samples/contacts';
 import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/samples/testPins';
+import { lightColors } from '../../src/theme';
 import { enterPin } from '../support/enterPin';
 import { openSettings } from '../support/openSettings';
 import { pressControl } from '../support/renderApp';
@@ -23,6 +24,16 @@ test('a PIN created in Settings locks the next launch', async () => {
   await restartApp();
 
   expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+});
+
+test('Quick Exit is white on the gradient of the PIN setup', async () => {
+  await openSettings();
+
+  await pressControl('Create a PIN');
+
+  expect(screen.getByRole('button', { name: 'Exit' })).toHaveStyle({
+    backgroundColor: lightColors.onBrand,
+  });
 });
 
 test('the new PIN unlocks after a change', async () => {

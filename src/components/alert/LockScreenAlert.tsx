@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { useContacts } from '../../hooks/useContacts';
+import { HeaderBackground } from '../overlay/HeaderBackground';
 import { AlertFlowView } from './AlertFlowView';
 
 /** The alert without a PIN. It needs at least one contact, and no navigator. */
@@ -11,8 +11,7 @@ export function LockScreenAlert({ onClose }: { onClose(): void }): ReactNode {
   useBackButton(onClose);
   return (
     <>
-      {/* The lock's light status bar suits its gradient, which this screen replaces. */}
-      <StatusBar style="auto" />
+      <HeaderBackground isGradient={false} />
       <AlertFlowView isOnLockScreen contacts={contacts} onBack={onClose} />
     </>
   );

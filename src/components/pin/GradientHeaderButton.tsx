@@ -1,56 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../Touchable';
-
-type Props = { label: string; onPress(): void; icon?: IconName; accessibilityHint?: string };
+import { makeStyles, radii, spacing } from '../../theme';
+import { HeaderPill, type HeaderPillProps } from '../HeaderPill';
+import { IconButton } from '../IconButton';
 
 /** A translucent pill for the header of `GradientSheetLayout`. */
-export function GradientHeaderButton({
-  label,
-  onPress,
-  icon,
-  accessibilityHint,
-}: Props): ReactNode {
+export function GradientHeaderButton(props: HeaderPillProps): ReactNode {
   const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={accessibilityHint}
-      onPress={() => onPress()}
-      style={[styles.button, styles.labelled]}
-    >
-      {icon && <Icon name={icon} size={18} color="onBrand" />}
-      <AppText variant="control" color="onBrand" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
+  return <HeaderPill {...props} color="onBrand" style={[styles.translucent, styles.labelled]} />;
 }
 
 export function GradientBackButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <Touchable aria-label={t('actions.goBack')} onPress={() => onPress()} style={styles.button}>
-      <Icon name="chevron-back" color="onBrand" />
-    </Touchable>
+    <View style={useStyles().translucent}>
+      <IconButton
+        variant="plain"
+        icon="chevron-back"
+        color="onBrand"
+        label={t('actions.goBack')}
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  button: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.ripple,
-  },
+  translucent: { borderRadius: radii.pill, backgroundColor: colors.ripple },
   labelled: { paddingHorizontal: spacing.lg },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { gradients, makeStyles, radii, spacing } from '../../theme';
+import { HeaderBackground } from '../overlay/HeaderBackground';
 import { headerRowStyle } from '../ScreenHeader';
 
 type Props = {
@@ -33,6 +34,7 @@ export function GradientSheetLayout({
   const gutter = isCompact ? spacing.lg : spacing.xxl;
   return (
     <View style={styles.screen}>
+      <HeaderBackground isGradient />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View testID="chrome" style={headerRowStyle}>
           {headerControls}
@@ -71,11 +73,15 @@ const useStyles = makeStyles((colors) => ({
     padding: spacing.xxl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // In dark mode, only this edge separates the sheet from the gradient.
+    borderTopWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   compactSheet: { padding: spacing.lg, paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.xs },
   dividedFooter: {
+    gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.outline,
