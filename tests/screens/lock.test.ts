@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_CONTACTS } from '../../dev/samples/contacts';
 import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/samples/testPins';
 import { createLockout } from '../../src/domain/lockout';
+import { lightColors } from '../../src/theme';
 import { enterPin } from '../support/enterPin';
 import {
   advanceTime,
@@ -68,6 +69,15 @@ test('the delete key removes the last digit', async () => {
   for (const label of ['1', '2', 'Delete the last digit']) await pressControl(label);
 
   expect(screen.getByLabelText('1 digit entered')).toBeOnTheScreen();
+});
+
+test('unconfirmed digits are cleared in the background', async () => {
+  const app = await renderApp({ pin: TEST_PIN });
+  for (const digit of TEST_PIN) await pressControl(digit);
+
+  await resumeAfter(app, 1000);
+
+  expect(screen.getByLabelText('0 digits entered')).toBeOnTheScreen();
 });
 
 test('a wrong PIN shows the attempts that remain', async () => {
@@ -201,6 +211,16 @@ describe('the alert button', () => {
     await pressControl('Alert');
 
     expect(screen.getByRole('button', { name: 'Send alert' })).toBeOnTheScreen();
+  });
+
+  test('gives Quick Exit its dark fill on the pale alert screen', async () => {
+    await renderApp(scenario);
+
+    await pressControl('Alert');
+
+    expect(screen.getByRole('button', { name: 'Exit' })).toHaveStyle({
+      backgroundColor: lightColors.text,
+    });
   });
 
   test('returns to the lock on Android Back', async () => {

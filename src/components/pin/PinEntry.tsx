@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { formatCountdown } from '../../domain/lockout';
 import { appendPinDigit, MIN_PIN_LENGTH } from '../../domain/pin';
+import { useSession } from '../../hooks/useAppContext';
 import { AppText } from '../AppText';
 import { GradientSheetLayout } from './GradientSheetLayout';
 import { PinDots } from './PinDots';
@@ -40,6 +41,10 @@ export function PinEntry({
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isLockedOut = remainingLockoutMs > 0;
   const visibleError = showsResult ? error : undefined;
+
+  // Digits left on the screen would let whoever opens the app next confirm them.
+  const isInBackground = useSession((session) => session.lifecycleState === 'background');
+  if (isInBackground && pin !== '') setPin('');
 
   const appendDigit = useCallback((digit: string) => {
     setShowsResult(false);

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useSizeClasses } from '../../hooks/useSizeClasses';
-import { useUsableHeight } from '../../hooks/useUsableHeight';
 import { makeStyles, MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -15,7 +15,7 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
-const KEY_HEIGHT_RATIO = 0.09;
+const KEY_HEIGHT_RATIO = 0.076;
 const MAX_KEY_HEIGHT = 64;
 
 type DigitKeyProps = { digit: string; isDisabled: boolean; onDigit(digit: string): void };
@@ -55,7 +55,7 @@ export function PinKeypad({
   const { t } = useTranslation('lock');
   const styles = useStyles();
   const gap = useSizeClasses().isCompact ? spacing.sm : spacing.md;
-  const keyHeight = Math.min(useUsableHeight() * KEY_HEIGHT_RATIO, MAX_KEY_HEIGHT);
+  const keyHeight = Math.min(useSafeAreaFrame().height * KEY_HEIGHT_RATIO, MAX_KEY_HEIGHT);
   const rowStyle = [styles.row, { gap, minHeight: Math.max(keyHeight, sizes.touchTarget) }];
 
   function renderDigitKey(digit: string): ReactNode {
@@ -109,5 +109,8 @@ const useStyles = makeStyles((colors) => ({
   },
   digitKey: { borderColor: colors.outline, backgroundColor: colors.background },
   confirmKey: { borderColor: colors.primary, backgroundColor: colors.primary },
-  disabledConfirmKey: { backgroundColor: colors.neutralContainer },
+  disabledConfirmKey: {
+    borderColor: colors.neutralContainer,
+    backgroundColor: colors.neutralContainer,
+  },
 }));

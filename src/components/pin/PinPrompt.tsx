@@ -12,7 +12,7 @@ type Props = PropsWithChildren<{ title: string; message?: string; error?: string
 /** The text above the keypad. `children` is the dots or the countdown; `error` replaces `message`. */
 export function PinPrompt({ title, message, error, children }: Props): ReactNode {
   const styles = useStyles();
-  const { isCompact, isShort } = useSizeClasses();
+  const { isCompact, isShort, hasLargeText } = useSizeClasses();
   useAnnouncement(error ?? [title, message].filter(Boolean).join('. '));
   return (
     <View style={styles.prompt}>
@@ -20,7 +20,7 @@ export function PinPrompt({ title, message, error, children }: Props): ReactNode
         {!isShort && <BrandMark size={64} color="onBrand" />}
         <AppText
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
+          variant={isCompact && !hasLargeText ? 'heading' : 'title'}
           color="onBrand"
           isCentered
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
