@@ -121,7 +121,7 @@ defineState('assessment-question-leave', (app) => openLeaveDialog(app));
 defineState('assessment-question-draft-failed', async (app) => {
   await openLeaveDialog(app, { device: { storageFault: 'writeFails' } });
   await app.pressControl(app.t('assessment:draft.save'));
-  await app.getText(app.t('storage.saveFailed')).waitFor();
+  await app.getText(app.t('assessment:writeFailed')).waitFor();
 });
 
 for (const [name, draft] of Object.entries(RESULT_DRAFTS)) {

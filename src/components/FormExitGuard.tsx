@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation';
 import { Dialog } from './overlay/Dialog';
 
 type Props = { hasChanges: boolean; isComplete: boolean };
@@ -10,14 +11,15 @@ type Props = { hasChanges: boolean; isComplete: boolean };
 export function FormExitGuard({ hasChanges, isComplete }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { isConfirming, closeConfirmation, leaveScreen } = useLeaveConfirmation(
+    hasChanges && !isComplete,
+  );
 
-  usePreventRemove(hasChanges && !isComplete, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (isComplete) navigation.goBack();
   }, [isComplete, navigation]);
 
-  if (blockedAction === null) return null;
+  if (!isConfirming) return null;
   return (
     <Dialog
       icon="create-outline"
@@ -28,11 +30,11 @@ export function FormExitGuard({ hasChanges, isComplete }: Props): ReactNode {
         {
           variant: 'danger',
           label: t('actions.discard'),
-          onPress: () => navigation.dispatch(blockedAction),
+          onPress: () => leaveScreen(CommonActions.goBack()),
         },
       ]}
       dismissLabel={t('unsaved.keepEditing')}
-      onDismiss={() => setBlockedAction(null)}
+      onDismiss={closeConfirmation}
     />
   );
 }

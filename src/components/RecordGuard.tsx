@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from '../hooks/useAppContext';
+import { useRecordRetry } from '../hooks/useRecordRetry';
 import type { RecordStore } from '../store/recordStore';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -17,11 +18,7 @@ export function RecordGuard<Data>({ store, children }: Props<Data>): ReactNode {
   const { toast } = useStores();
   const status = useStore(store, (state) => state.status);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
-
-  async function retryLoad(): Promise<void> {
-    await store.load();
-    if (store.getState().status === 'unreadable') toast.showToast(t('storage.retryFailed'));
-  }
+  const retryLoad = useRecordRetry(store);
 
   async function eraseRecord(): Promise<void> {
     setIsConfirmingErase(false);

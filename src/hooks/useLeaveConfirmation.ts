@@ -23,9 +23,13 @@ export function useLeaveConfirmation(hasUnsavedData: boolean): LeaveConfirmation
   }, [navigation, leaveAction]);
 
   return {
-    isConfirming: isConfirming && leaveAction === null,
+    isConfirming,
     openConfirmation: () => setIsConfirming(true),
     closeConfirmation: () => setIsConfirming(false),
-    leaveScreen: (action) => setLeaveAction((firstAction) => firstAction ?? action),
+    // A screen lower in the stack may block `action`, so this can run more than once.
+    leaveScreen(action) {
+      setIsConfirming(false);
+      setLeaveAction(action);
+    },
   };
 }

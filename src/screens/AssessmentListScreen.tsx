@@ -7,12 +7,12 @@ import { useStore } from 'zustand';
 import { DeleteAssessmentDialog } from '../components/assessment/DeleteAssessmentDialog';
 import { DraftCard } from '../components/assessment/DraftCard';
 import { HistoryRow } from '../components/assessment/HistoryRow';
+import { UnreadableDraftNotice } from '../components/assessment/UnreadableDraftNotice';
 import { Button, type ButtonProps } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Footnote } from '../components/Footnote';
 import { HeroCard } from '../components/HeroCard';
 import { ListGroup } from '../components/ListGroup';
-import { Notice } from '../components/Notice';
 import { RecordGuard } from '../components/RecordGuard';
 import { SafetyPlanRow } from '../components/safetyPlan/SafetyPlanRow';
 import { Screen, screenContentStyle } from '../components/Screen';
@@ -46,13 +46,7 @@ export function AssessmentListScreen(): ReactNode {
   const header = (
     <>
       {draft && <DraftCard draft={draft} />}
-      {draftStatus === 'unreadable' && (
-        <Notice
-          tone="warning"
-          message={t('draft.unreadable')}
-          action={{ label: t('common:actions.retry'), onPress: assessmentDraft.load }}
-        />
-      )}
+      {draftStatus === 'unreadable' && <UnreadableDraftNotice />}
       {hasHistory && !draft && !isCompact && (
         <HeroCard title={t('list.heroTitle')} message={t('list.heroMessage')} />
       )}

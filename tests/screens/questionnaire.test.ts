@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createCompleteDraft, SAMPLE_DRAFT } from '../../dev/samples/assessments';
 import type { Scenario } from '../../dev/scenario';
 import { getQuestions, type QuestionId } from '../../src/domain/questions';
-import { openAssessmentList } from '../support/assessmentSteps';
+import { openAssessmentList, openResult } from '../support/assessmentSteps';
 import { pressControl } from '../support/renderApp';
 
 async function startQuestionnaire(scenario: Scenario = {}) {
@@ -20,8 +21,9 @@ async function answerQuestion(label: string) {
 }
 
 async function answerAllQuestions(yesQuestionId?: QuestionId) {
-  for (const { id } of getQuestions('private'))
+  for (const { id } of getQuestions('private')) {
     await answerQuestion(id === yesQuestionId ? 'Yes' : 'No');
+  }
 }
 
 test('acceptance check 4: one weight-3 yes is High, with Emergency Call and Alert first', async () => {
@@ -46,13 +48,28 @@ test('acceptance check 5: all no is Low, and Save lists it with its date and lev
   expect(screen.getByRole('button', { name: /Low risk/ })).toHaveTextContent(/13 Jan 2027/);
 });
 
-test('a question starts with nothing selected and cannot be skipped', async () => {
+test('a question starts with nothing selected', async () => {
   await startQuestionnaire();
 
   await answerQuestion('Yes');
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('an unanswered question cannot be skipped', async () => {
+  await startQuestionnaire();
+
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a screen reader announces the next question with its number', async () => {
+  await startQuestionnaire();
+
+  await answerQuestion('Yes');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Question 2 of 15\. Do they take your money/),
+  );
 });
 
 test('Back shows the previous question with its answer', async () => {
@@ -105,7 +122,7 @@ test('a draft saved on Android Back resumes at its question after a restart', as
   expect(screen.getByText(/take your money/)).toBeOnTheScreen();
 });
 
-test('says so before a new draft replaces the stored one', async () => {
+test('warns before a new draft replaces the stored one', async () => {
   const { pressBack } = await startQuestionnaire({ assessmentDraft: SAMPLE_DRAFT });
   await answerQuestion('Yes');
 
@@ -114,7 +131,7 @@ test('says so before a new draft replaces the stored one', async () => {
   expect(screen.getByText(/Saving this one replaces it/)).toBeOnTheScreen();
 });
 
-test('a failed draft save is shown and keeps her answer', async () => {
+test('a failed draft save is shown', async () => {
   const { pressBack } = await startQuestionnaire({ device: { storageFault: 'writeFails' } });
   await pressControl('Yes', 'radio');
   await pressBack();
@@ -122,11 +139,36 @@ test('a failed draft save is shown and keeps her answer', async () => {
   await pressControl('Save draft');
 
   expect(screen.getByText('The draft was not saved')).toBeOnTheScreen();
+});
+
+test('a failed draft save keeps the answer', async () => {
+  const { pressBack } = await startQuestionnaire({ device: { storageFault: 'writeFails' } });
+  await pressControl('Yes', 'radio');
+  await pressBack();
+  await pressControl('Save draft');
+
   await pressControl('Stay here');
+
   expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
 });
 
-test('Quick Exit asks nothing and discards the answers', async () => {
+test('reaches its result after an earlier unsaved result has blocked its exit', async () => {
+  const { pressBack } = await openResult('private', { private_intimidation: 'yes' });
+  await pressControl('Humiliation or intimidation');
+  await pressControl('Self-check', 'link');
+  await pressControl('Home or partner');
+  await pressControl('Start');
+  await pressControl('No', 'radio');
+  await pressBack();
+  await pressControl('Discard');
+  await pressControl('Keep reading');
+
+  await answerAllQuestions('private_weapon');
+
+  expect(screen.getByText('High risk')).toBeOnTheScreen();
+});
+
+test('Quick Exit discards the answers without a confirmation', async () => {
   const { setDeviceState } = await startQuestionnaire();
   await answerQuestion('Yes');
 

@@ -22,8 +22,8 @@ export function DraftCard({ draft }: { draft: AssessmentDraft }): ReactNode {
   const { assessmentDraft, toast } = useStores();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { setting } = draft;
-  const number = restoreProgress(draft).questionIndex + 1;
-  const total = getQuestions(setting).length;
+  const questionNumber = restoreProgress(draft).questionIndex + 1;
+  const questionCount = getQuestions(setting).length;
 
   async function deleteDraft(): Promise<void> {
     setIsConfirmingDeletion(false);
@@ -35,9 +35,11 @@ export function DraftCard({ draft }: { draft: AssessmentDraft }): ReactNode {
       <Tag icon="bookmark" label={t('draft.tag')} />
       <View style={styles.heading}>
         <AppText variant="subheading">{t(`settings.${setting}.title`)}</AppText>
-        <AppText variant="caption">{t('question.progress', { number, total })}</AppText>
+        <AppText variant="caption">
+          {t('question.progress', { questionNumber, questionCount })}
+        </AppText>
       </View>
-      <ProgressBar value={number} maxValue={total} />
+      <ProgressBar value={questionNumber} maxValue={questionCount} />
       <Button
         label={t('draft.resume')}
         onPress={() => navigation.navigate('Questionnaire', { setting, resumesDraft: true })}

@@ -16,7 +16,7 @@ type Props = { setting: AssessmentSetting; onBack(): void; onStart(): void };
 
 export function Introduction({ setting, onBack, onStart }: Props): ReactNode {
   const { t } = useTranslation(['assessment', 'result']);
-  const { isCompact } = useSizeClasses();
+  const { isShort } = useSizeClasses();
   const questionCount = getQuestions(setting).length;
   return (
     <Screen
@@ -24,7 +24,11 @@ export function Introduction({ setting, onBack, onStart }: Props): ReactNode {
       onBack={onBack}
       footer={<Button label={t('introduction.start')} onPress={onStart} />}
     >
-      {!isCompact && (
+      {isShort ? (
+        <AppText role="heading" variant="heading">
+          {t('introduction.title')}
+        </AppText>
+      ) : (
         <HeroCard title={t('introduction.title')} message={t('introduction.message')} />
       )}
       <AppText color="text">{t(`settings.${setting}.introduction`)}</AppText>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { isSingleEventQuestion, type Question, type QuestionSubject } from '../../domain/questions';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { radii, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -35,9 +34,7 @@ const SUBJECT_ICONS: Record<QuestionSubject, IconName> = {
 export function QuestionCard({ question }: { question: Question }): ReactNode {
   const { t } = useTranslation(['assessment', 'questions']);
   const [isReasonOpen, setIsReasonOpen] = useState(false);
-  const { isShort } = useSizeClasses();
-  const text = t(`questions:${question.id}.text`);
-  useAnnouncement(text);
+  const { isShort, hasLargeText } = useSizeClasses();
 
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -48,11 +45,11 @@ export function QuestionCard({ question }: { question: Question }): ReactNode {
   return (
     <Animated.View style={{ opacity }}>
       <Card style={isShort ? styles.shortCard : styles.card}>
-        {!isShort && (
+        {!hasLargeText && (
           <Tag icon={SUBJECT_ICONS[question.subject]} label={t(`subjects.${question.subject}`)} />
         )}
         <AppText role="heading" variant={isShort ? 'subheading' : 'heading'}>
-          {text}
+          {t(`questions:${question.id}.text`)}
         </AppText>
         {isSingleEventQuestion(question) && (
           <AppText variant="captionStrong" color="textBody">
@@ -99,6 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: -spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
   reasonLabel: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { AnswerValue } from '../../domain/assessment';
 import type { Question } from '../../domain/questions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
@@ -37,11 +38,15 @@ export function QuestionStep({
   onLeave,
   onSaveDraft,
 }: Props): ReactNode {
-  const { t } = useTranslation('assessment');
+  const { t } = useTranslation(['assessment', 'questions']);
   const scrollRef = useRef<ScrollView>(null);
   const { isCompact, hasLargeText } = useSizeClasses();
   // On a small screen the options join the fixed footer, unless large text would make it too tall.
   const hasOptionsInFooter = isCompact && !hasLargeText;
+
+  const questionNumber = questionIndex + 1;
+  const progressText = t('question.progress', { questionNumber, questionCount });
+  useAnnouncement(`${progressText}. ${t(`questions:${question.id}.text`)}`);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -66,7 +71,7 @@ export function QuestionStep({
           style={styles.previous}
         />
         <Button
-          label={t(questionIndex === questionCount - 1 ? 'question.finish' : 'question.next')}
+          label={t(questionNumber === questionCount ? 'question.finish' : 'question.next')}
           isDisabled={selectedValue === null}
           onPress={onNext}
           style={styles.next}
@@ -78,7 +83,7 @@ export function QuestionStep({
   return (
     <Screen title={title} onBack={onLeave} scrollRef={scrollRef} footer={footer}>
       <QuestionProgress
-        questionIndex={questionIndex}
+        questionNumber={questionNumber}
         questionCount={questionCount}
         onSaveDraft={onSaveDraft}
       />

@@ -27,7 +27,7 @@ export function SaveDraftDialog({ draft, resumesDraft, onLeave, onDismiss }: Pro
   const [storedDraft] = useState(assessmentDraft.getState);
 
   async function saveDraft(): Promise<void> {
-    // The message has told her that saving replaces the unreadable draft.
+    // `leave.unreadableMessage` warns that saving replaces the unreadable draft.
     if (storedDraft.status === 'unreadable') await assessmentDraft.erase();
     const savedAt = new Date().toISOString();
     const isSaved = await assessmentDraft.update(() => ({ ...draft, savedAt }));
@@ -41,11 +41,9 @@ export function SaveDraftDialog({ draft, resumesDraft, onLeave, onDismiss }: Pro
       icon={hasFailed ? 'alert-circle-outline' : 'bookmark-outline'}
       tone={hasFailed ? 'warning' : 'primary'}
       title={t(hasFailed ? 'leave.failedTitle' : 'leave.title')}
-      message={t(
-        hasFailed ? 'common:storage.saveFailed' : getMessageKey(storedDraft, resumesDraft),
-      )}
+      message={t(hasFailed ? 'writeFailed' : getMessageKey(storedDraft, resumesDraft))}
       actions={[
-        { label: t('draft.save'), onPress: saveDraft },
+        { label: t(hasFailed ? 'common:actions.retry' : 'draft.save'), onPress: saveDraft },
         { variant: 'outlined', label: t('common:actions.discard'), onPress: onLeave },
       ]}
       dismissLabel={t('leave.stay')}

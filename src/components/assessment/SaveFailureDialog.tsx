@@ -8,7 +8,7 @@ import { Dialog } from '../overlay/Dialog';
 type Props = { failure: SaveFailure; onRetry(): void; onReplaceOldest(): void; onDismiss(): void };
 
 const MESSAGE_KEYS = {
-  writeFailed: 'common:storage.saveFailed',
+  writeFailed: 'assessment:writeFailed',
   unreadable: 'saving.unreadable',
   limitReached: 'saving.limitReached',
 } as const;
@@ -19,7 +19,7 @@ export function SaveFailureDialog({
   onReplaceOldest,
   onDismiss,
 }: Props): ReactNode {
-  const { t } = useTranslation(['result', 'common']);
+  const { t } = useTranslation(['result', 'assessment', 'common']);
   return (
     <Dialog
       icon="alert-circle-outline"

@@ -20,19 +20,21 @@ const SETTING_ICONS: Record<AssessmentSetting, IconName> = {
 
 export function SettingCard({ setting, onPress }: Props): ReactNode {
   const { t } = useTranslation('assessment');
-  const { isCompact } = useSizeClasses();
+  const { isShort, hasLargeText } = useSizeClasses();
   return (
     <Card onPress={onPress} style={styles.card}>
-      {!isCompact && <SettingArtwork setting={setting} />}
+      {!isShort && <SettingArtwork setting={setting} />}
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          {isCompact && <IconBadge icon={SETTING_ICONS[setting]} tone="gradient" />}
-          <AppText variant={isCompact ? 'subheading' : 'heading'} style={styles.title}>
+          {isShort && <IconBadge icon={SETTING_ICONS[setting]} tone="gradient" />}
+          <AppText variant={isShort ? 'subheading' : 'heading'} style={styles.title}>
             {t(`settings.${setting}.title`)}
           </AppText>
           <Icon name="chevron-forward" />
         </View>
-        <AppText>{t(`settings.${setting}.description`)}</AppText>
+        <AppText variant={hasLargeText ? 'caption' : 'body'} color="textBody">
+          {t(`settings.${setting}.description`)}
+        </AppText>
       </View>
     </Card>
   );

@@ -62,9 +62,10 @@ export const assessment: typeof spanish = {
     privacyMessage: 'Nothing is sent. “Exit” erases whatever you have not saved.',
     start: 'Start',
   },
-  disclaimer: 'This is an orientation and does not replace a professional assessment.',
+  writeFailed: 'Your answers are still here. Check that the phone has free space.',
+  disclaimer: 'This is general guidance and does not replace a professional assessment.',
   question: {
-    progress: 'Question {{number}} of {{total}}',
+    progress: 'Question {{questionNumber}} of {{questionCount}}',
     example: 'For example: {{example}}',
     singleEventHint: 'If it happened even once, answer Yes.',
     why: 'Why we ask',

@@ -91,7 +91,7 @@ export const signs: typeof spanish = {
   },
   work_harassment: {
     label: 'Harassment where you work or study',
-    meaning: 'Your job or your grades may not depend on anything sexual.',
+    meaning: 'Your job or your grades must never depend on anything sexual.',
   },
   exposure_or_recording: {
     label: 'Exposure or filming',

@@ -5,7 +5,7 @@ export const assessment = {
       description:
         'Con tu pareja, tu expareja, un familiar o alguien con quien vives, pase donde pase.',
       introduction:
-        'Piensa en tu pareja, tu expareja, un familiar o alguien con quien vives. Le diremos «esa persona».',
+        'Piensa en tu pareja, tu expareja, un familiar o alguien con quien vives. Le diremos «esa\u00a0persona».',
     },
     public: {
       title: 'En espacios públicos',
@@ -50,18 +50,19 @@ export const assessment = {
   },
   introduction: {
     title: 'Antes de empezar',
-    message: 'No hay respuestas buenas ni malas.',
+    message: 'No hay respuestas buenas\u00a0ni\u00a0malas.',
     durationTitle: 'Toma unos 3 minutos',
     durationMessage: 'Son {{questionCount}} preguntas. Mejor si estás a solas.',
-    difficultyTitle: 'Algunas preguntas son duras',
+    difficultyTitle: 'Hay preguntas difíciles',
     difficultyMessage: 'Puedes parar cuando quieras.',
     privacyTitle: 'Nada se guarda si no lo eliges',
     privacyMessage: 'Nada se envía. «Salir» borra lo que no hayas guardado.',
     start: 'Empezar',
   },
+  writeFailed: 'Tus respuestas siguen aquí. Revisa si el teléfono tiene espacio.',
   disclaimer: 'Esto es una orientación y no reemplaza una valoración profesional.',
   question: {
-    progress: 'Pregunta {{number}} de {{total}}',
+    progress: 'Pregunta {{questionNumber}} de {{questionCount}}',
     example: 'Por ejemplo: {{example}}',
     singleEventHint: 'Si pasó aunque sea una vez, responde Sí.',
     why: '¿Por qué lo preguntamos?',

@@ -5,7 +5,10 @@ export const result = {
   title: 'Tu resultado',
   levels: { low: 'Bajo', medium: 'Medio', high: 'Alto' },
   levelLabels: { low: 'Riesgo bajo', medium: 'Riesgo medio', high: 'Riesgo alto' },
-  urgentLevelLabels: { low: 'Señales graves · nivel bajo', medium: 'Señales graves · nivel medio' },
+  urgentLevelLabels: {
+    low: 'Señales graves · nivel\u00a0bajo',
+    medium: 'Señales graves · nivel\u00a0medio',
+  },
   summaries: {
     noSigns: {
       title: 'Lo que sientes también cuenta',
@@ -46,7 +49,7 @@ export const result = {
   signList: {
     urgent: 'Grave',
     new: 'Nueva',
-    uncertain: 'No estás segura',
+    uncertain: 'Tienes dudas',
     showAll: 'Ver las {{signCount}} señales',
     unknown: 'Otra señal que marcaste',
   },
