@@ -15,6 +15,7 @@ import { hasPin } from '../domain/settings';
 import { useSettings } from '../hooks/useAppContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { useSaveSettingsBestEffort } from '../hooks/useSaveSettings';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 
 const STEPS = [
   { name: 'privacy', Content: PrivacyFacts },
@@ -27,6 +28,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation(['onboarding', 'common', 'lock']);
   const saveSettings = useSaveSettingsBestEffort();
   const isPinSet = useSettings(hasPin);
+  const { hasLargeText } = useSizeClasses();
   const [stepIndex, setStepIndex] = useState(0);
   const [isCreatingPin, setIsCreatingPin] = useState(false);
   const { name, Content } = STEPS[stepIndex] ?? STEPS[0];
@@ -61,15 +63,18 @@ export function OnboardingScreen(): ReactNode {
       <LanguageSwitch />
     </>
   );
+  const skipButton = (
+    <Button
+      variant="tonal"
+      label={t('skip')}
+      accessibilityHint={t('skipHint')}
+      onPress={finishOnboarding}
+    />
+  );
   const emergencyActions = (
     <ButtonRow>
       <EmergencyCallButton />
-      <Button
-        variant="tonal"
-        label={t('skip')}
-        accessibilityHint={t('skipHint')}
-        onPress={finishOnboarding}
-      />
+      {!hasLargeText && skipButton}
     </ButtonRow>
   );
 
@@ -99,10 +104,16 @@ export function OnboardingScreen(): ReactNode {
           stepCount={STEPS.length}
         />
       }
-      footer={emergencyActions}
+      // Large text would push the step's actions out of view, so they swap positions with Skip.
+      footer={
+        <>
+          {hasLargeText && renderStepActions()}
+          {emergencyActions}
+        </>
+      }
     >
       <Content />
-      {renderStepActions()}
+      {hasLargeText ? skipButton : renderStepActions()}
     </GradientSheetLayout>
   );
 }

@@ -59,12 +59,19 @@ test('a skipped first run does not return at the next launch', async () => {
   expect(screen.getByText('Alert My Network')).toBeOnTheScreen();
 });
 
-test('reaches Home when writes fail, and says that nothing was saved', async () => {
+test('reaches Home when writes fail', async () => {
   await openStep('appearance', { storageFault: 'writeFails' });
 
   await pressControl('Start');
 
   expect(screen.getByText('Alert My Network')).toBeOnTheScreen();
+});
+
+test('reports that the setup was not saved when writes fail', async () => {
+  await openStep('appearance', { storageFault: 'writeFails' });
+
+  await pressControl('Start');
+
   expect(screen.getByText(/this setting was not saved/)).toBeOnTheScreen();
 });
 
@@ -112,21 +119,29 @@ test('a PIN of three digits cannot be confirmed', async () => {
   expect(screen.queryByText('Repeat the PIN')).toBeNull();
 });
 
-test('does not claim that an unsaved PIN is set', async () => {
+test('a failed PIN save is shown', async () => {
   await openStep('pinEntry', { storageFault: 'writeFails' });
 
   await enterPin(TEST_PIN);
   await enterPin(TEST_PIN);
+
   expect(screen.getByText(/The PIN was not saved/)).toBeOnTheScreen();
+});
+
+test('the PIN is still offered after a failed save', async () => {
+  await openStep('pinEntry', { storageFault: 'writeFails' });
+  await enterPin(TEST_PIN);
+  await enterPin(TEST_PIN);
 
   await pressControl('Go back');
+
   expect(screen.getByText('Would you like a PIN?')).toBeOnTheScreen();
 });
 
 test('discreet mode chosen at first run applies to Home', async () => {
   await openStep('appearance');
 
-  await pressControl('Discreet mode', 'radio');
+  await pressControl('Discreet', 'radio');
   await pressControl('Start');
 
   expect(screen.getByRole('heading', { name: 'Notes' })).toBeOnTheScreen();
@@ -138,8 +153,9 @@ describe('the PIN offer after a saved check', () => {
   async function saveCheck(scenario: Scenario = {}) {
     await renderApp({ ...scenario, assessmentDraft: createCompleteDraft('private') });
     if (scenario.pin) await enterPin(scenario.pin);
-    for (const label of ['Self-check', 'Resume check', 'See result', 'Save'])
+    for (const label of ['Self-check', 'Resume check', 'See result', 'Save']) {
       await pressControl(label);
+    }
   }
 
   test('leads to the choice of a PIN', async () => {

@@ -7,10 +7,10 @@ export const onboarding: typeof spanish = {
   languageHint: 'Changes the language of the app',
   privacy: {
     title: 'What is yours stays with you',
-    message: 'Guidance and support for you in Bogotá.',
+    message: 'Albor guides and supports you in Bogotá.',
     device: {
       title: 'Only on this phone',
-      description: 'What you save stays here. You need no account.',
+      description: 'What you save stays here. You do not need an account.',
     },
     institutions: {
       title: 'No institution receives it',
@@ -28,7 +28,7 @@ export const onboarding: typeof spanish = {
       title: '“Exit” is always at the top',
       description: 'It blanks the screen and discards anything you have not saved.',
     },
-    android: { title: 'The app hides', description: 'You are back on your phone’s own screen.' },
+    android: { title: 'The app hides', description: 'You return to your phone’s home screen.' },
     ios: {
       title: 'On iPhone it stays blank',
       description: 'The app cannot hide itself. You leave it as you would any other app.',
@@ -40,7 +40,7 @@ export const onboarding: typeof spanish = {
   },
   pin: {
     title: 'Would you like a PIN?',
-    message: 'It is optional. It is also in Settings.',
+    message: 'It is optional. You can also set it in Settings.',
     enabledTitle: 'Your PIN is on',
     enabledMessage: 'You can change or remove it in Settings.',
     lock: {
@@ -55,9 +55,9 @@ export const onboarding: typeof spanish = {
   },
   appearance: {
     title: 'How should the app look?',
-    message: 'It can look like a notes app.',
+    message: 'In discreet mode it looks like a notes app.',
     standard: 'Standard',
-    discreet: 'Discreet mode',
+    discreet: 'Discreet',
     note: 'It changes Home and the PIN screen. On your phone, the icon and the name Albor stay the same.',
     finish: 'Start',
   },

@@ -5,7 +5,7 @@ export const onboarding = {
   languageHint: 'Cambia el idioma de la app',
   privacy: {
     title: 'Lo tuyo se queda contigo',
-    message: 'Orientación y apoyo para ti en Bogotá.',
+    message: 'Albor te orienta y te apoya en Bogotá.',
     device: {
       title: 'Solo en este teléfono',
       description: 'Todo lo que guardas se queda aquí. No necesitas crear una cuenta.',
@@ -53,9 +53,9 @@ export const onboarding = {
   },
   appearance: {
     title: '¿Cómo quieres ver la app?',
-    message: 'Puede parecer una app de notas.',
+    message: 'En modo discreto parece una app de notas.',
     standard: 'Normal',
-    discreet: 'Modo discreto',
+    discreet: 'Discreto',
     note: 'Cambia el inicio y la pantalla del PIN. En tu teléfono, el ícono y el nombre Albor siguen igual.',
     finish: 'Empezar',
   },
