@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 /** A browser reports zero insets; these are an Android phone's status bar and gesture bar. */
-export const FAKE_INSETS = { top: 28, bottom: 16, left: 0, right: 0 };
+const FAKE_INSETS = { top: 28, bottom: 16, left: 0, right: 0 };
 export const PHONE_SIZE = { width: 390, height: 844 };
 
 export function FakeSafeAreaProvider({ children }: PropsWithChildren): ReactNode {

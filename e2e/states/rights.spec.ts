@@ -68,6 +68,11 @@ defineState('rights-topic-steps', async (app) => {
   await app.scrollToText(/601\s380\s8400/);
 });
 
+defineState('rights-topic-bullets', async (app) => {
+  await openFirstTopic(app);
+  await app.scrollToText(/^(Qué puedes pedir|What you can ask for)$/);
+});
+
 for (const section of ['quotation', 'related', 'disclaimer']) {
   defineState(`rights-topic-${section}`, async (app) => {
     await openFirstTopic(app);
@@ -78,13 +83,11 @@ for (const section of ['quotation', 'related', 'disclaimer']) {
 defineState('rights-topic-what-to-say', async (app) => {
   await openFirstTopic(app, 'sexualViolence');
   await app.pressControl(app.t('rights:topic.whatToSay'));
-  await app.getControl(app.t('actions.close')).hover();
 });
 
 defineState('rights-topic-where-to-go', async (app) => {
   await openFirstTopic(app);
   await app.pressControl(app.t('rights:topic.whereToGo'));
-  await app.getControl(app.t('actions.close')).hover();
 });
 
 defineState('rights-topic-minimal', async (app) => {

@@ -7,6 +7,14 @@ import { expect, test } from './test';
 
 const LAYOUT_DURATION_MS = 250;
 
+async function waitForLayout(page: Page) {
+  await page.waitForTimeout(LAYOUT_DURATION_MS);
+  // A sheet measures itself off screen before it opens, and again after a resize.
+  for (const dialog of await page.getByRole('dialog').all()) {
+    await expect(dialog).toBeInViewport({ ratio: 0.99 });
+  }
+}
+
 async function findSeriousViolations(page: Page) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
   const { violations }: axe.AxeResults = await page.evaluate(
@@ -25,12 +33,12 @@ export function defineState(name: string, reachState: (app: PreviewApp) => Promi
     await page.mouse.move(0, 0);
 
     if (displays.length === 0) {
-      await page.waitForTimeout(LAYOUT_DURATION_MS);
+      await waitForLayout(page);
       expect(await findSeriousViolations(page)).toEqual([]);
     }
     for (const display of displays) {
       await applyDisplay(app, display);
-      await page.waitForTimeout(LAYOUT_DURATION_MS);
+      await waitForLayout(page);
       await app.restoreScrollTarget();
       await page.screenshot({
         path: `screenshots/${display.name}/${name}.png`,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { makeStyles, sizes, spacing, useColors, useFillStyles, type ColorName } from '../theme';
@@ -19,6 +19,8 @@ const VARIANTS = {
 } satisfies Record<string, VariantColors>;
 
 const DISABLED_COLORS: VariantColors = { content: 'textMuted', fill: 'neutralContainer' };
+
+const BORDER_WIDTH = 1.5;
 
 export type ButtonProps = {
   label: string;
@@ -60,19 +62,20 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       accessibilityHint={accessibilityHint}
-      style={[styles.button, fill && fillStyles[fill], hasBorder && styles.border, style]}
+      style={[buttonStyles.shape, fill && fillStyles[fill], hasBorder && styles.border, style]}
     >
       {isBusy && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <AppText variant="bodyStrong" color={content} isCentered style={styles.label}>
+      <AppText variant="bodyStrong" color={content} isCentered style={buttonStyles.label}>
         {label}
       </AppText>
     </Touchable>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  button: {
+/** Also for a card's call to action, which looks like a button but is no control of its own. */
+export const buttonStyles = StyleSheet.create({
+  shape: {
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,6 +85,13 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: sizes.button / 2,
   },
-  border: { borderWidth: 1.5, borderColor: colors.primary },
   label: { flexShrink: 1 },
+});
+
+const useStyles = makeStyles((colors) => ({
+  border: {
+    paddingVertical: spacing.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.primary,
+  },
 }));

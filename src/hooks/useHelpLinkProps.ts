@@ -9,8 +9,8 @@ const HELP_LINK_ICONS: Record<HelpLink, IconName> = {
   health: 'medkit-outline',
   protection: 'shield-checkmark-outline',
   justice: 'megaphone-outline',
-  family: 'shield-checkmark-outline',
-  non_family: 'shield-checkmark-outline',
+  family: 'home-outline',
+  non_family: 'business-outline',
 };
 
 type HelpLinkProps = { title: string; description: string; icon: IconName; onPress(): void };

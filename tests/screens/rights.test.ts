@@ -35,6 +35,15 @@ test('offline, three taps lead from Home to her rights, what to say and where to
   expect(screen.getByRole('button', { name: 'Comisarías de Familia' })).toBeOnTheScreen();
 });
 
+test('the introduction card is removed when the font scale changes to 2', async () => {
+  const { setDeviceState } = await openRights();
+  const introduction = screen.getByText('Start here');
+
+  await setDeviceState({ fontScale: 2 });
+
+  expect(introduction).not.toBeOnTheScreen();
+});
+
 describe('search', () => {
   test('opens the best match', async () => {
     await openRights();

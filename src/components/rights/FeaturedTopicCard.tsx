@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import type { RightsTopic } from '../../domain/directory';
 import { getReadingTimeMin } from '../../domain/rightsTopic';
-import { makeStyles, sizes, spacing } from '../../theme';
+import { makeStyles, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { buttonStyles } from '../Button';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconBadge } from '../IconBadge';
@@ -29,8 +30,8 @@ export function FeaturedTopicCard({ topic, onOpenTopic }: Props): ReactNode {
         </View>
       </View>
       {topic.summary ? <AppText>{topic.summary}</AppText> : null}
-      <View style={styles.action}>
-        <AppText variant="bodyStrong" color="onPrimary" isCentered style={styles.actionLabel}>
+      <View style={[buttonStyles.shape, styles.action]}>
+        <AppText variant="bodyStrong" color="onPrimary" isCentered style={buttonStyles.label}>
           {t('situation.readTopic')}
         </AppText>
         <Icon name="arrow-forward" size={20} color="onPrimary" />
@@ -43,16 +44,5 @@ const useStyles = makeStyles((colors) => ({
   card: { borderColor: colors.primary },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, gap: spacing.xxs },
-  action: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.primary,
-  },
-  actionLabel: { flexShrink: 1 },
+  action: { backgroundColor: colors.primary },
 }));

@@ -2,6 +2,7 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import {
   fontFamilies,
   makeStyles,
@@ -16,9 +17,15 @@ import { AccentBar, Card } from '../Card';
 import { Icon } from '../Icon';
 
 const STEP_BADGE_SIZE = 28;
+const STEP_PADDING = 3;
 const BULLET_SIZE = 6;
 
 const InsideQuotationContext = createContext(false);
+
+/** Returns the top margin that centres a list marker on the first line of its item. */
+function useMarkerMargin(markerSize: number): number {
+  return (typography.body.lineHeight * useFontScale() - markerSize) / 2;
+}
 
 export function Paragraph({ children }: PropsWithChildren): ReactNode {
   return <AppText color={use(InsideQuotationContext) ? 'text' : 'textBody'}>{children}</AppText>;
@@ -39,11 +46,12 @@ export function StrongText({ children }: PropsWithChildren): ReactNode {
 
 export function BulletList({ items }: { items: ReactNode[] }): ReactNode {
   const styles = useStyles();
+  const marginTop = useMarkerMargin(BULLET_SIZE);
   return (
     <Card>
       {items.map((item, index) => (
         <View key={index} style={styles.row}>
-          <View style={styles.bullet} />
+          <View style={[styles.bullet, { marginTop }]} />
           <View style={styles.content}>{item}</View>
         </View>
       ))}
@@ -55,6 +63,7 @@ type StepListProps = { items: ReactNode[]; firstNumber: number };
 
 export function StepList({ items, firstNumber }: StepListProps): ReactNode {
   const styles = useStyles();
+  const marginTop = useMarkerMargin(STEP_BADGE_SIZE) + STEP_PADDING;
   return (
     <View role="list">
       {items.map((item, index) => {
@@ -62,7 +71,7 @@ export function StepList({ items, firstNumber }: StepListProps): ReactNode {
         return (
           <View key={index} role="listitem" style={styles.row}>
             <View style={styles.stepMarker}>
-              <View testID="chrome" style={styles.stepBadge}>
+              <View testID="chrome" style={[styles.stepBadge, { marginTop }]}>
                 <AppText
                   variant="captionStrong"
                   color="onPrimary"
@@ -111,11 +120,10 @@ const useStyles = makeStyles((colors) => ({
   bullet: {
     width: BULLET_SIZE,
     height: BULLET_SIZE,
-    marginTop: (typography.body.lineHeight - BULLET_SIZE) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  step: { paddingVertical: spacing.xxs },
+  step: { paddingVertical: STEP_PADDING },
   stepSpacing: { paddingBottom: spacing.lg },
   stepMarker: { alignItems: 'center' },
   stepBadge: {

@@ -17,6 +17,7 @@ export function MissingTopic({ isLoading }: { isLoading: boolean }): ReactNode {
       ) : (
         <EmptyState
           isError
+          isArtworkOptional={false}
           icon="book-outline"
           title={t('topic.missingTitle')}
           message={t('topic.missingMessage')}

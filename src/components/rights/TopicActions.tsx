@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { HelpLink } from '../../domain/helpLink';
 import { useHelpLinkProps } from '../../hooks/useHelpLinkProps';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -18,6 +19,8 @@ type Props = { helpLinks: HelpLink[]; quotationMarkdown: string };
 export function TopicActions({ helpLinks, quotationMarkdown }: Props): ReactNode {
   const { t } = useTranslation(['rights', 'common']);
   const getHelpLinkProps = useHelpLinkProps();
+  // Large labels share one row only without their icons.
+  const { hasLargeText } = useSizeClasses();
   const [sheet, setSheet] = useState<'whatToSay' | 'whereToGo' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -33,7 +36,7 @@ export function TopicActions({ helpLinks, quotationMarkdown }: Props): ReactNode
         {quotationMarkdown !== '' && (
           <Button
             variant="tonal"
-            icon="chatbubble-ellipses"
+            icon={hasLargeText ? undefined : 'chatbubble-ellipses'}
             label={t('topic.whatToSay')}
             onPress={() => setSheet('whatToSay')}
             style={styles.button}
@@ -41,7 +44,7 @@ export function TopicActions({ helpLinks, quotationMarkdown }: Props): ReactNode
         )}
         {helpLinks.length > 0 && (
           <Button
-            icon="location"
+            icon={hasLargeText ? undefined : 'location'}
             label={t('topic.whereToGo')}
             onPress={openHelp}
             style={styles.button}

@@ -22,8 +22,8 @@ const INITIAL_ROW_COUNT = 5;
 function TopicListHeader({ topics, onOpenTopic }: Props): ReactNode {
   const { t } = useTranslation('rights');
   const situationIds = getAvailableSituationIds(topics);
-  const { isShort } = useSizeClasses();
-  const showsIntroduction = !isShort && topics.some(({ id }) => id === INTRODUCTORY_TOPIC_ID);
+  const { hasLargeText } = useSizeClasses();
+  const showsIntroduction = !hasLargeText && topics.some(({ id }) => id === INTRODUCTORY_TOPIC_ID);
   return (
     <View style={useStyles().header}>
       <OutdatedDirectoryNotice />

@@ -6,14 +6,10 @@ import { WHATSAPP_HOST } from '../../domain/whatsappUrl';
 import { useServices, useStores } from '../../hooks/useAppContext';
 import { Dialog } from '../overlay/Dialog';
 
+type Props = { link: WebLink; onDismiss(): void };
+
 /** Says which trace `link` leaves on the phone before opening it. */
-export function WebLinkDialog({
-  link,
-  onDismiss,
-}: {
-  link: WebLink;
-  onDismiss(): void;
-}): ReactNode {
+export function WebLinkDialog({ link, onDismiss }: Props): ReactNode {
   const { t } = useTranslation('rights', { keyPrefix: 'webLink' });
   const { linking } = useServices();
   const { toast } = useStores();

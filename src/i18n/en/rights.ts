@@ -7,7 +7,7 @@ export const rights: typeof spanish = {
   topicsTitle: 'All topics',
   search: {
     label: 'Search your rights',
-    placeholder: 'Search: report, kids, photos…',
+    placeholder: 'Search: kids, work…',
     resultCount_one: '{{count}} topic may help',
     resultCount_other: '{{count}} topics may help',
     privacy: 'The app does not save or send what you search for.',
@@ -34,9 +34,10 @@ export const rights: typeof spanish = {
       message: 'Insults and control are violence too, even though they leave no marks.',
     },
     sexualViolence: {
-      label: 'I was forced\nsexually',
+      label: 'I was sexually\nassaulted',
       title: 'If you were forced into something sexual',
-      message: 'We believe you. It counts even if it was your partner or it happened long ago.',
+      message:
+        'We believe you. It is violence even if it was your partner or it happened long ago.',
     },
     leavingHome: {
       label: 'I want to\nleave home',
@@ -96,7 +97,7 @@ export const rights: typeof spanish = {
     sourcesDate: 'Date of the sources: {{date}}',
     disclaimer: 'This is general information. It does not replace a lawyer’s advice on your case.',
     missingTitle: 'This topic is no longer here',
-    missingMessage: 'The directory has changed. You can see the topics that it has now.',
+    missingMessage: 'We have updated the information. You can see the current topics.',
   },
   webLink: {
     browser: {

@@ -5,7 +5,7 @@ export const rights = {
   topicsTitle: 'Todos los temas',
   search: {
     label: 'Buscar en tus derechos',
-    placeholder: 'Busca: denuncia, hijos, fotos…',
+    placeholder: 'Busca: hijos, fotos…',
     resultCount_one: '{{count}} tema te puede servir',
     resultCount_other: '{{count}} temas te pueden servir',
     privacy: 'La app no guarda ni envía lo que buscas.',
@@ -35,7 +35,7 @@ export const rights = {
     sexualViolence: {
       label: 'Me obligaron\na algo sexual',
       title: 'Si te obligaron a algo sexual',
-      message: 'Te creemos. Cuenta aunque haya sido tu pareja o haya pasado hace tiempo.',
+      message: 'Te creemos. Es violencia aunque haya sido tu pareja o haya pasado hace tiempo.',
     },
     leavingHome: {
       label: 'Quiero irme\nde la casa',
@@ -70,7 +70,7 @@ export const rights = {
     helpRefused: {
       label: 'Pedí ayuda y\nme la negaron',
       title: 'Si pediste ayuda y te la negaron',
-      message: 'Hiciste bien en pedir ayuda. Hay más lugares a donde acudir.',
+      message: 'Hiciste bien en pedir ayuda. Hay más lugares a los que puedes ir.',
     },
     migrant: {
       label: 'Vengo de\notro país',
@@ -96,7 +96,7 @@ export const rights = {
     disclaimer:
       'Esta es información general. No reemplaza la asesoría de una abogada sobre tu caso.',
     missingTitle: 'Este tema ya no está',
-    missingMessage: 'El directorio cambió. Puedes ver los temas que tiene ahora.',
+    missingMessage: 'Actualizamos la información. Puedes ver los temas que hay ahora.',
   },
   webLink: {
     browser: {
