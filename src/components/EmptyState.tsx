@@ -27,7 +27,8 @@ export function EmptyState({
   isError,
   isArtworkOptional = isError,
 }: Props): ReactNode {
-  const hidesArtwork = useSizeClasses().isShort && isArtworkOptional;
+  const { isShort, hasLargeText } = useSizeClasses();
+  const hidesArtwork = isShort && isArtworkOptional;
   return (
     <View style={styles.container}>
       {hidesArtwork ? (
@@ -40,16 +41,25 @@ export function EmptyState({
       <AppText variant="heading" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>
-      <AppText isCentered>{message}</AppText>
+      <AppText isCentered style={!hasLargeText && styles.message}>
+        {message}
+      </AppText>
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   badge: { alignSelf: 'center' },
   title: { marginTop: spacing.xs },
+  message: { maxWidth: 304, alignSelf: 'center' },
   action: {
     maxWidth: '100%',
     alignSelf: 'center',

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
+import { Button, type ButtonProps } from '../components/Button';
 import { DeleteAllDataDialog } from '../components/DeleteAllDataDialog';
 import { EmptyState } from '../components/EmptyState';
 import { StartupLayout } from '../components/startup/StartupLayout';
@@ -17,23 +17,22 @@ export function StorageErrorScreen({ status }: { status: 'keyLost' | 'unreadable
     if (session.getState().storageStatus !== 'ready') toast.showToast(t('storage.retryFailed'));
   }
 
+  const canRetry = status === 'unreadable';
+  const deleteButton: ButtonProps = {
+    variant: 'dangerText',
+    label: t('deleteAll.action'),
+    onPress: () => setIsConfirmingDeletion(true),
+  };
   return (
     <StartupLayout>
       <EmptyState
         isError
-        icon={status === 'keyLost' ? 'key-outline' : 'file-tray-outline'}
+        icon={canRetry ? 'file-tray-outline' : 'key-outline'}
         title={t(`storage.${status}Title`)}
         message={t(`storage.${status}Message`)}
-        action={
-          status === 'unreadable' ? { label: t('actions.retry'), onPress: retryLoad } : undefined
-        }
+        action={canRetry ? { label: t('actions.retry'), onPress: retryLoad } : deleteButton}
       />
-      <Button
-        variant="dangerText"
-        icon="trash-outline"
-        label={t('deleteAll.action')}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
+      {canRetry && <Button {...deleteButton} />}
       {isConfirmingDeletion && (
         <DeleteAllDataDialog onDismiss={() => setIsConfirmingDeletion(false)} />
       )}

@@ -10,6 +10,7 @@ export function UnexpectedErrorScreen({ onRetry }: { onRetry(): void }): ReactNo
     <StartupLayout>
       <EmptyState
         isError
+        isArtworkOptional={false}
         icon="refresh-outline"
         title={t('unexpectedError.title')}
         message={t('unexpectedError.message')}

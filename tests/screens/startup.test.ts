@@ -8,7 +8,7 @@ import { pressControl, renderApp } from '../support/renderApp';
 const FIRST_RUN_HEADING = 'What is yours stays with you';
 
 describe('storage', () => {
-  test('a retry opens her data after the key store throws once', async () => {
+  test('a retry loads the records after the key store throws once', async () => {
     const { setDeviceState } = await renderApp({
       contacts: SAMPLE_CONTACTS,
       device: { storageFault: 'keyStoreFails' },
@@ -44,9 +44,13 @@ describe('storage', () => {
     expect(screen.getByText('Who do you trust?')).toBeOnTheScreen();
   });
 
-  test('data without a key is explained, and a reset leads to first run', async () => {
+  test('data without a key is explained', async () => {
     await renderApp({ device: { encryptionKey: null } });
     expect(screen.getByText('Your data can no longer be opened')).toBeOnTheScreen();
+  });
+
+  test('deleting data without a key leads to first run', async () => {
+    await renderApp({ device: { encryptionKey: null } });
 
     await pressControl('Delete all my data');
     await pressControl('Yes, delete everything');
@@ -93,7 +97,7 @@ describe('privacy', () => {
     expect(screen.queryAllByText(/./)).toHaveLength(0);
   });
 
-  test('her screen is still there after a short time in the background', async () => {
+  test('the open screen stays mounted in the background', async () => {
     const { setDeviceState } = await renderApp({ contacts: SAMPLE_CONTACTS });
     await pressControl('Support Network');
 

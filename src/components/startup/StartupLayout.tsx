@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useAppName } from '../../hooks/useAppName';
 import { BrandMark } from '../artwork/BrandMark';
 import { EmergencyCallButton } from '../call/EmergencyCallButton';
 import { Screen } from '../Screen';
-import { useAppName } from '../../hooks/useAppName';
 
 /** The frame of the start-up error screens, which always offer the emergency call. */
 export function StartupLayout({ children }: PropsWithChildren): ReactNode {
