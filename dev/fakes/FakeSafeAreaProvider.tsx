@@ -11,7 +11,12 @@ export function FakeSafeAreaProvider({ children }: PropsWithChildren): ReactNode
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
       <SafeAreaFrameContext value={frame}>
-        <SafeAreaInsetsContext value={FAKE_INSETS}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={FAKE_INSETS}>
+          {/* `onLayout` is late in a browser, and the app must never be larger than its frame. */}
+          <View testID="safe-area-frame" style={{ width: frame.width, height: frame.height }}>
+            {children}
+          </View>
+        </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     </View>
   );

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { PreviewApp } from './PreviewApp';
 
 export type Display = {
@@ -22,4 +24,5 @@ export async function applyDisplay(app: PreviewApp, display: Display) {
   await app.page.setViewportSize({ width, height });
   await app.page.emulateMedia({ colorScheme });
   await app.setDeviceState({ fontScale });
+  await expect(app.page.getByTestId('safe-area-frame')).toHaveCSS('height', `${height}px`);
 }
