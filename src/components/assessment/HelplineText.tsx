@@ -11,7 +11,7 @@ function HelplineLink({ helplineId }: { helplineId: ReferencedHelplineId }): Rea
   const { call } = useStores();
   const phone = useHelplinePhone(helplineId);
   return (
-    <InlineLink onPress={() => call.dialPhone(phone)}>
+    <InlineLink isPhone onPress={() => call.dialPhone(phone)}>
       {phone.replaceAll(' ', NO_BREAK_SPACE)}
     </InlineLink>
   );

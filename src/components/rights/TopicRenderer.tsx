@@ -70,7 +70,11 @@ export class TopicRenderer extends Renderer {
     const link = parseTopicLink(href);
     if (link === null) return this.renderUnstyled(content);
     return (
-      <InlineLink key={this.getKey()} onPress={() => this.onOpenLink(link)}>
+      <InlineLink
+        key={this.getKey()}
+        isPhone={link.kind === 'phone'}
+        onPress={() => this.onOpenLink(link)}
+      >
         {this.renderUnstyled(content)}
       </InlineLink>
     );
