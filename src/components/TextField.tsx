@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles, radii, sizes, spacing, typography, useColors } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Footnote } from './Footnote';
 import { PRIVATE_INPUT_PROPS } from './privateInputProps';
 
 type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
@@ -45,12 +45,9 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: Props):
         ]}
       />
       {error !== undefined ? (
-        <View style={styles.errorRow}>
-          <Icon name="alert-circle" size={18} color="danger" />
-          <AppText variant="caption" color="danger" style={styles.errorText}>
-            {error}
-          </AppText>
-        </View>
+        <Footnote icon="alert-circle" color="danger">
+          {error}
+        </Footnote>
       ) : (
         hint !== undefined && <AppText variant="caption">{hint}</AppText>
       )}
@@ -77,6 +74,4 @@ const useStyles = makeStyles((colors) => ({
   multiline: { minHeight: 120, textAlignVertical: 'top' },
   focused: { borderColor: colors.primary, outlineWidth: 1, outlineColor: colors.primary },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-  errorRow: { flexDirection: 'row', gap: spacing.xs },
-  errorText: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatInlineText } from '../domain/topicMarkdown';
+import { preventWrapping } from '../domain/lineBreaks';
 import { useDiscreetMode, useServices, useStores } from './useAppContext';
 import { useEmergencyNumber } from './useEmergencyNumber';
 
@@ -26,7 +26,7 @@ export function useEmergencyCall(): EmergencyCall {
     emergencyNumber,
     label: isDiscreet
       ? t('actions.call')
-      : t('call.buttonLabel', { phone: formatInlineText(emergencyNumber) }),
+      : t('call.buttonLabel', { phone: preventWrapping(emergencyNumber) }),
     hint: t('call.longPressHint'),
     openConfirmSheet: call.openConfirmSheet,
     dialImmediately() {

@@ -17,6 +17,7 @@ import { TRAVEL_MODES, type TravelMode } from '../domain/route';
 import { useInstitutionEntry } from '../hooks/useInstitutionEntry';
 import { useOpeningCalendar } from '../hooks/useOpeningCalendar';
 import { useOrigin } from '../hooks/useOrigin';
+import { useSizeClasses } from '../hooks/useSizeClasses';
 import type { ScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 
@@ -29,6 +30,7 @@ export function InstitutionRouteScreen({
   route,
 }: ScreenProps<'InstitutionRoute'>): ReactNode {
   const { t } = useTranslation('institution');
+  const { isShort } = useSizeClasses();
   const origin = useOrigin();
   const calendar = useOpeningCalendar();
   const entry = useInstitutionEntry(route.params.institutionId);
@@ -40,7 +42,7 @@ export function InstitutionRouteScreen({
   return (
     <Screen title={t('route.title')} onBack={navigation.goBack}>
       <View style={styles.destination}>
-        <AppText variant="heading" role="heading">
+        <AppText variant={isShort ? 'subheading' : 'heading'} role="heading">
           {name}
         </AppText>
         <View style={styles.details}>

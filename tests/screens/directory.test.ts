@@ -114,7 +114,7 @@ describe('Helplines', () => {
   test('joins no publishers with a Spanish word in English', async () => {
     await openHelplines();
 
-    expect(screen.getByText(/^Line 106: /)).not.toHaveTextContent(/ y /);
+    expect(screen.getByText(/^Alcaldía de Bogotá .+ Radio/)).not.toHaveTextContent(/ y /);
   });
 
   test('lists the bundled lines after a download without any', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AlertEvent } from '../../domain/alertEvent';
 import { formatDate, formatTime } from '../../domain/bogotaTime';
+import { preventWrapping } from '../../domain/lineBreaks';
 import { useContacts } from '../../hooks/useContacts';
 import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme';
@@ -19,6 +20,7 @@ export const AlertEventCard = memo(function AlertEventCard({ event }: Props): Re
   const language = useLanguage();
   const contacts = useContacts();
   const { status, createdAt, contactIds, includedLocation } = event;
+  const time = preventWrapping(formatTime(Date.parse(createdAt)));
   const soleRecipient =
     contactIds.length === 1 ? contacts.find(({ id }) => id === contactIds[0]) : undefined;
 
@@ -27,7 +29,7 @@ export const AlertEventCard = memo(function AlertEventCard({ event }: Props): Re
       <ListRow
         {...STATUS_APPEARANCE[status]}
         title={t(`status.${status}`)}
-        description={`${formatDate(createdAt, language)} · ${formatTime(Date.parse(createdAt))}`}
+        description={`${formatDate(createdAt, language)} · ${time}`}
       >
         <View style={styles.tags}>
           <TagRow>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../Card';
 import { Footnote } from '../Footnote';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
 import { Section } from '../Section';
+import { FactRow } from '../settings/FactRow';
 
 const AGREEMENTS = [
   { key: 'response', icon: 'call-outline' },
@@ -17,17 +17,16 @@ export function AgreementsSection(): ReactNode {
   const { t } = useTranslation('contacts', { keyPrefix: 'agreements' });
   return (
     <Section title={t('title')}>
-      <ListGroup>
+      <Card>
         {AGREEMENTS.map(({ key, icon }) => (
-          <ListRow
+          <FactRow
             key={key}
             icon={icon}
-            tone="neutral"
             title={t(`${key}.title`)}
             description={t(`${key}.description`)}
           />
         ))}
-      </ListGroup>
+      </Card>
       <Footnote icon="people-outline">{t('groupNote')}</Footnote>
     </Section>
   );

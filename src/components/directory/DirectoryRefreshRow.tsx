@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { formatDate } from '../../domain/bogotaTime';
+import { preventWrapping } from '../../domain/lineBreaks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -25,6 +26,7 @@ export function DirectoryRefreshRow(): ReactNode {
   const directoryStore = useStores().directory;
   const { directory, refreshStatus } = useStore(directoryStore);
   const language = useLanguage();
+  const date = directory && preventWrapping(formatDate(directory.updatedAt, language));
   const [wasPressed, setWasPressed] = useState(false);
   useAnnouncement(wasPressed && refreshStatus !== 'idle' ? t(`refresh.${refreshStatus}`) : null);
 
@@ -37,9 +39,7 @@ export function DirectoryRefreshRow(): ReactNode {
     <ListRow
       icon="cloud-download-outline"
       title={t('refresh.action')}
-      description={
-        directory && t('refresh.date', { date: formatDate(directory.updatedAt, language) })
-      }
+      description={date && t('refresh.date', { date })}
       trailing={
         refreshStatus === 'refreshing' ? (
           <ActivityIndicator size={sizes.icon} aria-hidden />

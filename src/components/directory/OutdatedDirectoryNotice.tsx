@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { formatDate } from '../../domain/bogotaTime';
+import { preventWrapping } from '../../domain/lineBreaks';
 import { useDiscreetMode, useStores } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { radii, sizes, toneColors, useColors } from '../../theme';
@@ -28,7 +29,7 @@ export const OutdatedDirectoryNotice = memo(function OutdatedDirectoryNotice(): 
   }
 
   const { foreground, container } = toneColors[tone];
-  const date = formatDate(directory.updatedAt, language);
+  const date = preventWrapping(formatDate(directory.updatedAt, language));
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
       <View style={styles.notice}>

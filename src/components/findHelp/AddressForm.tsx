@@ -27,6 +27,7 @@ function LocateButton({ onPress }: { onPress(): void }): ReactNode {
 export function AddressForm({ address, onChangeAddress }: Props): ReactNode {
   const { t } = useTranslation(['findHelp', 'common']);
   const { geo } = useStores();
+  const { hasLargeText } = useSizeClasses();
   const [isExplainingPermission, setIsExplainingPermission] = useState(false);
   const hasAddress = address.trim() !== '';
 
@@ -59,7 +60,7 @@ export function AddressForm({ address, onChangeAddress }: Props): ReactNode {
         <SearchField
           icon="location-outline"
           label={t('origin.addressLabel')}
-          placeholder={t('origin.addressLabel')}
+          placeholder={t(hasLargeText ? 'origin.shortAddressLabel' : 'origin.addressLabel')}
           maxLength={MAX_ADDRESS_LENGTH}
           value={address}
           onChangeText={changeAddress}

@@ -6,6 +6,7 @@ import { formatCoordinates } from '../../domain/coordinates';
 import { isApproximateOrigin, type Origin } from '../../domain/origin';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useAppContext';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { makeStyles, sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -22,6 +23,7 @@ export function OriginSummary({ origin, relation }: Props): ReactNode {
   const { t } = useTranslation('findHelp');
   const styles = useStyles();
   const { geo } = useStores();
+  const { hasLargeText } = useSizeClasses();
   const address = origin.kind === 'address' ? origin : null;
   const title = address
     ? t(`origin.${relation}.address`, { label: address.label })
@@ -32,16 +34,24 @@ export function OriginSummary({ origin, relation }: Props): ReactNode {
 
   return (
     <View style={styles.container}>
-      <Touchable onPress={() => geo.startAddressEntry()} style={styles.row}>
+      <Touchable
+        aria-label={[title, note, t('origin.change')].filter(Boolean).join('. ')}
+        onPress={() => geo.startAddressEntry()}
+        style={styles.row}
+      >
         <Icon name={address ? 'location' : 'navigate'} size={20} />
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="control" style={styles.title}>
+            <AppText variant="control" style={styles.text}>
               {title}
             </AppText>
-            <AppText variant="captionStrong" color="primary">
-              {t('origin.change')}
-            </AppText>
+            {hasLargeText ? (
+              <Icon name="pencil" />
+            ) : (
+              <AppText variant="captionStrong" color="primary">
+                {t('origin.change')}
+              </AppText>
+            )}
           </View>
           {note !== '' && <AppText variant="caption">{note}</AppText>}
         </View>
@@ -85,8 +95,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexBasis: 160 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   alternatives: { borderTopWidth: 1, borderColor: colors.outline },
   alternativesTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

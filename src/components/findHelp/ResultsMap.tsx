@@ -63,7 +63,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.neutralContainer,
   },
-  mapAboveCards: { minHeight: 112, borderBottomWidth: 1 },
+  mapAboveCards: { minHeight: 88, borderBottomWidth: 1 },
   filterControl: { position: 'absolute', top: spacing.sm, left: spacing.lg },
   cards: {
     gap: spacing.sm,

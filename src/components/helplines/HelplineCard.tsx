@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatContactPhone } from '../../domain/contactPhone';
 import type { Helpline } from '../../domain/directory';
+import { preventTimeWrapping, preventWrapping } from '../../domain/lineBreaks';
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
-import { formatInlineText } from '../../domain/topicMarkdown';
 import { buildWhatsappUrl } from '../../domain/whatsappUrl';
 import { useDiscreetMode, useServices, useStores } from '../../hooks/useAppContext';
 import { spacing } from '../../theme';
@@ -59,7 +59,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
           <AppText variant="subheading" role="heading">
             {name}
           </AppText>
-          {hours ? <AppText variant="caption">{hours}</AppText> : null}
+          {hours ? <AppText variant="caption">{preventTimeWrapping(hours)}</AppText> : null}
         </View>
       </View>
       <AppText>{description}</AppText>
@@ -70,7 +70,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
         <Button
           variant={hasEmergencyColor ? 'danger' : 'outlined'}
           icon="call"
-          label={t('common:call.callNumber', { phone: formatInlineText(phoneLabel) })}
+          label={t('common:call.callNumber', { phone: preventWrapping(phoneLabel) })}
           accessibilityHint={name}
           onPress={() => call.dialPhone(phoneLabel)}
           style={styles.button}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { formatCalendarDate } from '../../domain/bogotaTime';
 import type { Helpline } from '../../domain/directory';
+import { preventWrapping } from '../../domain/lineBreaks';
 import { useLanguage } from '../../hooks/useLanguage';
-import { Footnote } from '../Footnote';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { Section } from '../Section';
 
 export function HelplineSources({ helplines }: { helplines: Helpline[] }): ReactNode {
@@ -14,15 +17,20 @@ export function HelplineSources({ helplines }: { helplines: Helpline[] }): React
 
   return (
     <Section title={t('helplines.sources')}>
-      {helplines.map(
-        ({ id, name, source }) =>
-          source && (
-            <Footnote key={id} icon="document-text-outline">
-              {name}: {source.name}
-              {source.date && `, ${formatCalendarDate(source.date, language)}`}
-            </Footnote>
-          ),
-      )}
+      <Card>
+        {helplines.map(
+          ({ id, name, source }) =>
+            source && (
+              <View key={id} accessible>
+                <AppText variant="captionStrong">{name}</AppText>
+                <AppText variant="caption">
+                  {source.name}
+                  {source.date && `, ${preventWrapping(formatCalendarDate(source.date, language))}`}
+                </AppText>
+              </View>
+            ),
+        )}
+      </Card>
     </Section>
   );
 }

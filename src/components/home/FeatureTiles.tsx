@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHomeText } from '../../hooks/useHomeText';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -13,20 +14,15 @@ import { IconBadge } from '../IconBadge';
 type TileProps = { icon: IconName; title: string; description: string; onPress(): void };
 
 function FeatureTile({ icon, title, description, onPress }: TileProps): ReactNode {
+  const { hasLargeText } = useSizeClasses();
   return (
-    <View style={styles.cell}>
-      <Card onPress={onPress} style={styles.tile}>
-        <IconBadge icon={icon} tone="gradient" />
-        <AppText variant="bodyStrong" style={styles.title}>
-          {title}
-        </AppText>
-        <View style={styles.descriptionRow}>
-          <AppText variant="caption" style={styles.description}>
-            {description}
-          </AppText>
-        </View>
-      </Card>
-    </View>
+    <Card onPress={onPress} style={hasLargeText ? styles.fullWidthTile : styles.halfWidthTile}>
+      <IconBadge icon={icon} tone="gradient" />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption">{description}</AppText>
+      </View>
+    </Card>
   );
 }
 
@@ -68,14 +64,9 @@ export function FeatureTiles({ contactCount }: { contactCount: number }): ReactN
   );
 }
 
-const GUTTER = spacing.md / 2;
-
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
-  // A tile takes the whole row when its title needs more than half of it.
-  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: GUTTER },
-  tile: { flexGrow: 1, gap: spacing.xxs, padding: 14 },
-  title: { marginTop: spacing.sm },
-  descriptionRow: { flexDirection: 'row' },
-  description: { flexGrow: 1, width: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  halfWidthTile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14 },
+  fullWidthTile: { width: '100%', flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1, gap: spacing.xxs },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMinuteOfDay } from '../../domain/bogotaTime';
 import type { Institution } from '../../domain/directory';
+import { preventTimeWrapping } from '../../domain/lineBreaks';
 import {
   getOpeningStatus,
   type OpeningCalendar,
@@ -12,11 +13,6 @@ import {
 import { ListRow } from '../ListRow';
 
 type Props = { institution: Institution; calendar: OpeningCalendar };
-
-/** Keeps a time such as `4:00 p.m.` on one line. */
-function preventTimeWrapping(hours: string): string {
-  return hours.replace(/ (?=[apm]\.)/g, '\u00A0');
-}
 
 function describeStatus(status: OpeningStatus, t: TFunction<'institution'>): string | null {
   if (status.kind === 'unknown') return t('hours.unknown');
@@ -42,7 +38,7 @@ export function HoursRow({ institution, calendar }: Props): ReactNode {
     <ListRow
       icon="time-outline"
       title={institution.hours ? preventTimeWrapping(institution.hours) : t('hours.unknownTitle')}
-      description={sentences.filter(Boolean).join(' ')}
+      description={preventTimeWrapping(sentences.filter(Boolean).join(' '))}
     />
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Coordinates } from '../../domain/coordinates';
 import type { MapPin } from '../../domain/mapPins';
 import { getEffectiveMode, type TravelMode } from '../../domain/route';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRouteResult } from '../../hooks/useRouteResult';
-import { Card } from '../Card';
-import { ProgressLine } from '../findHelp/ProgressLine';
 import { Footnote } from '../Footnote';
+import { LoadingIndicator } from '../LoadingIndicator';
 import { Notice } from '../Notice';
+import { RouteCard } from './RouteCard';
 import { RouteFailure } from './RouteFailure';
-import { ROUTE_MAP_HEIGHT, RouteOverview } from './RouteOverview';
+import { RouteOverview } from './RouteOverview';
 import { RouteSteps } from './RouteSteps';
 
 type Props = { origin: Coordinates; destination: MapPin; mode: TravelMode; onBackToList(): void };
@@ -19,13 +19,10 @@ type Props = { origin: Coordinates; destination: MapPin; mode: TravelMode; onBac
 export function RouteDirections({ origin, destination, mode, onBackToList }: Props): ReactNode {
   const { t } = useTranslation('institution');
   const { result, retryRequest } = useRouteResult(origin, destination.coordinates, mode);
+  useAnnouncement(result === null ? t('route.loading') : null);
 
   if (result === null) {
-    return (
-      <Card style={styles.loadingCard}>
-        <ProgressLine message={t('route.loading')} />
-      </Card>
-    );
+    return <RouteCard mode={mode} title={t('route.loading')} map={<LoadingIndicator />} />;
   }
   if (!result.isOk) {
     return <RouteFailure error={result.error} onRetry={retryRequest} onBackToList={onBackToList} />;
@@ -46,7 +43,3 @@ export function RouteDirections({ origin, destination, mode, onBackToList }: Pro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loadingCard: { minHeight: ROUTE_MAP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-});

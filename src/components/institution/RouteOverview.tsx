@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Coordinates } from '../../domain/coordinates';
 import { formatDistance } from '../../domain/distance';
@@ -10,21 +9,14 @@ import { formatTravelDuration, type Route, type TravelMode } from '../../domain/
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices, useSession } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
-import { makeStyles } from '../../theme';
-import { Card } from '../Card';
 import { OfflineNotice } from '../findHelp/OfflineNotice';
-import { IconBadge } from '../IconBadge';
-import { ListRow } from '../ListRow';
 import { Tag, TagRow } from '../Tag';
-import { TRAVEL_MODE_ICONS } from './travelModeIcons';
+import { RouteCard } from './RouteCard';
 
 type Props = { route: Route; mode: TravelMode; origin: Coordinates; destination: MapPin };
 
-export const ROUTE_MAP_HEIGHT = 250;
-
 export function RouteOverview({ route, mode, origin, destination }: Props): ReactNode {
   const { t } = useTranslation('institution');
-  const styles = useStyles();
   const language = useLanguage();
   const { mapViews } = useServices();
   const isConnected = useSession((session) => session.isConnected);
@@ -36,40 +28,33 @@ export function RouteOverview({ route, mode, origin, destination }: Props): Reac
   });
   useAnnouncement(`${duration}, ${distance}`);
 
+  const map = mapViews && isConnected && (
+    <mapViews.RouteMap
+      region={getEnclosingRegion([origin, destination.coordinates, ...path])}
+      path={path}
+      origin={origin}
+      destination={destination}
+    />
+  );
+
   return (
     <>
       {!isConnected && <OfflineNotice message={t('route.offlineMap')} />}
-      <Card style={styles.card}>
-        <ListRow
-          leading={<IconBadge tone="gradient" icon={TRAVEL_MODE_ICONS[mode]} />}
-          title={duration}
-          titleVariant="heading"
-          description={distance}
-        >
-          {rides.length > 0 && (
-            <TagRow>
-              {rides.map(({ line }, index) => (
-                <Tag key={index} label={t('route.ride.line', { line })} />
-              ))}
-            </TagRow>
-          )}
-        </ListRow>
-        {mapViews && isConnected && (
-          <View style={styles.map}>
-            <mapViews.RouteMap
-              region={getEnclosingRegion([origin, destination.coordinates, ...path])}
-              path={path}
-              origin={origin}
-              destination={destination}
-            />
-          </View>
+      <RouteCard
+        mode={mode}
+        title={duration}
+        titleVariant="heading"
+        description={distance}
+        map={map}
+      >
+        {rides.length > 0 && (
+          <TagRow>
+            {rides.map(({ line }, index) => (
+              <Tag key={index} label={t('route.ride.line', { line })} />
+            ))}
+          </TagRow>
         )}
-      </Card>
+      </RouteCard>
     </>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
-  map: { height: ROUTE_MAP_HEIGHT, overflow: 'hidden', backgroundColor: colors.neutralContainer },
-}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { makeStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -14,11 +15,13 @@ type Props = {
 };
 
 /** The whole row is the switch. Its track is drawn, because a native one would nest two controls. */
-export function SwitchRow({ isChecked, onChange, ...rowProps }: Props): ReactNode {
+export function SwitchRow({ icon, isChecked, onChange, ...rowProps }: Props): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useSizeClasses();
   return (
     <ListRow
       {...rowProps}
+      icon={hasLargeText ? undefined : icon}
       role="switch"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}

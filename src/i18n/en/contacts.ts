@@ -3,7 +3,7 @@ import type { contacts as spanish } from '../es/contacts';
 export const contacts: typeof spanish = {
   emptyTitle: 'Who do you trust?',
   emptyMessage: 'Choose up to {{limit}} people to alert by SMS. They do not need this app.',
-  listTitle: 'Your contacts · {{contactCount}} of {{limit}}',
+  listTitle: 'Your contacts · {{contactCount}}\u00a0of\u00a0{{limit}}',
   add: 'Add contact',
   limitReached: 'You have {{limit}} contacts, the maximum. To add another, you can delete one.',
   phoneTag: { landline: 'Landline: no SMS', unrecognized: 'May not get SMS' },

@@ -16,6 +16,7 @@ export const findHelp: typeof spanish = {
   },
   origin: {
     addressLabel: 'Address or barrio',
+    shortAddressLabel: 'Address',
     submit: 'Find this address',
     locate: 'Locate me',
     change: 'Change',

@@ -5,7 +5,7 @@ export const home: typeof spanish = {
   contactCount_one: '{{count}} contact',
   contactCount_other: '{{count}} contacts',
   standard: {
-    tagline: 'You decide when and how to ask for help.',
+    tagline: 'You decide when and how to ask\u00a0for\u00a0help.',
     alertTitle: 'Alert My Network',
     alertRecipients_one: 'Text your location to {{count}} person',
     alertRecipients_other: 'Text your location to {{count}} people',
@@ -18,7 +18,7 @@ export const home: typeof spanish = {
     tabs: { Home: 'Home', AssessmentList: 'Check', Rights: 'Rights', FindHelp: 'Help' },
   },
   discreet: {
-    tagline: 'Your lists and reading, always at hand.',
+    tagline: 'Your lists and reading, always\u00a0at\u00a0hand.',
     alertTitle: 'Send a message',
     alertRecipients_one: 'To {{count}} person',
     alertRecipients_other: 'To {{count}} people',

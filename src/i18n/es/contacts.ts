@@ -1,7 +1,7 @@
 export const contacts = {
   emptyTitle: '¿En quién confías?',
   emptyMessage: 'Elige hasta {{limit}} personas para avisarles por SMS. No necesitan esta app.',
-  listTitle: 'Tus contactos · {{contactCount}} de {{limit}}',
+  listTitle: 'Tus contactos · {{contactCount}}\u00a0de\u00a0{{limit}}',
   add: 'Agregar contacto',
   limitReached: 'Ya tienes {{limit}} contactos, el máximo. Para agregar otro, puedes borrar uno.',
   phoneTag: { landline: 'Fijo: no recibe SMS', unrecognized: 'Quizá no reciba SMS' },

@@ -5,7 +5,7 @@ export const directory = {
     date: 'Datos del {{date}}',
     refreshing: 'Actualizando…',
     current: 'Está al día',
-    failed: 'No se pudo actualizar',
+    failed: 'No se actualizó',
     failedHint: 'Puedes seguir usando esta copia e intentar más tarde con internet.',
     currentMessage: 'El directorio está al día.',
     failedMessage: 'No se pudo actualizar. Intenta más tarde con internet.',

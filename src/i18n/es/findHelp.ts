@@ -14,6 +14,7 @@ export const findHelp = {
   },
   origin: {
     addressLabel: 'Dirección o barrio',
+    shortAddressLabel: 'Dirección',
     submit: 'Buscar esta dirección',
     locate: 'Ubicarme',
     change: 'Cambiar',

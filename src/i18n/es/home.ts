@@ -3,7 +3,7 @@ export const home = {
   contactCount_one: '{{count}} contacto',
   contactCount_other: '{{count}} contactos',
   standard: {
-    tagline: 'Tú decides cuándo y cómo pedir ayuda.',
+    tagline: 'Tú decides cuándo y\u00a0cómo\u00a0pedir\u00a0ayuda.',
     alertTitle: 'Alertar a mi red',
     alertRecipients_one: 'SMS con tu ubicación a {{count}} persona',
     alertRecipients_other: 'SMS con tu ubicación a {{count}} personas',
@@ -16,7 +16,7 @@ export const home = {
     tabs: { Home: 'Inicio', AssessmentList: 'Chequeo', Rights: 'Derechos', FindHelp: 'Ayuda' },
   },
   discreet: {
-    tagline: 'Tus listas y lecturas, siempre a la mano.',
+    tagline: 'Tus listas y lecturas, siempre\u00a0a\u00a0la\u00a0mano.',
     alertTitle: 'Enviar mensaje',
     alertRecipients_one: 'A {{count}} persona',
     alertRecipients_other: 'A {{count}} personas',
