@@ -8,6 +8,7 @@ import { preventTimeWrapping, preventWrapping } from '../../domain/lineBreaks';
 import { CITY_EMERGENCY_NUMBER } from '../../domain/settings';
 import { buildWhatsappUrl } from '../../domain/whatsappUrl';
 import { useDiscreetMode, useServices, useStores } from '../../hooks/useAppContext';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -35,6 +36,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
   const { linking } = useServices();
   const { call, toast } = useStores();
   const isDiscreet = useDiscreetMode();
+  const { hasLargeText } = useSizeClasses();
   const { id, name, description, phone, phoneLabel, phoneMenuOption, whatsapp, hours } = helpline;
   const hasEmergencyColor = phone === CITY_EMERGENCY_NUMBER && !isDiscreet;
 
@@ -69,7 +71,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
       <View style={styles.actions}>
         <Button
           variant={hasEmergencyColor ? 'danger' : 'outlined'}
-          icon="call"
+          icon={hasLargeText ? undefined : 'call'}
           label={t('common:call.callNumber', { phone: preventWrapping(phoneLabel) })}
           accessibilityHint={name}
           onPress={() => call.dialPhone(phoneLabel)}
@@ -78,7 +80,7 @@ export const HelplineCard = memo(function HelplineCard({ helpline }: Props): Rea
         {whatsapp ? (
           <Button
             variant="tonal"
-            icon="logo-whatsapp"
+            icon={hasLargeText ? undefined : 'logo-whatsapp'}
             label={t('helplines.whatsapp')}
             accessibilityLabel={`${t('helplines.whatsapp')}: ${name}`}
             onPress={() => openWhatsapp(whatsapp)}
