@@ -35,7 +35,7 @@ export function OriginSummary({ origin, relation }: Props): ReactNode {
   return (
     <View style={styles.container}>
       <Touchable
-        aria-label={[title, note, t('origin.change')].filter(Boolean).join('. ')}
+        accessibilityHint={hasLargeText ? t('origin.change') : undefined}
         onPress={() => geo.startAddressEntry()}
         style={styles.row}
       >
