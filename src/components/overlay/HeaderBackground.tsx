@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { memo, useLayoutEffect, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
 type Props = { isGradient: boolean };
@@ -12,7 +12,7 @@ export function useIsHeaderGradient(): boolean | undefined {
 }
 
 /** Tells the status bar and Quick Exit, which are drawn above every screen, what is behind them. */
-export function HeaderBackground({ isGradient }: Props): ReactNode {
+export const HeaderBackground = memo(function HeaderBackground({ isGradient }: Props): ReactNode {
   useLayoutEffect(() => {
     const entry = { isGradient };
     const { setState } = mountedStore;
@@ -20,4 +20,4 @@ export function HeaderBackground({ isGradient }: Props): ReactNode {
     return () => setState(({ entries }) => ({ entries: entries.filter((item) => item !== entry) }));
   }, [isGradient]);
   return <StatusBar style={isGradient ? 'light' : 'auto'} />;
-}
+});
