@@ -20,9 +20,9 @@ UPPERCASE_VALUES = {
 }
 
 EQUIVALENT_FILES = {
-    "colombian excel": EXCEL_CSV.replace("\n", "\r\n").encode("utf-8-sig"),
+    "colombian excel": EXCEL_CSV.replace("\n", "\r\n").encode("cp1252"),
     "byte order mark": CLEAN_CSV.encode("utf-8-sig"),
-    "tabs": format_csv([INSTITUTION_ROW], "\t").encode(),
+    "unicode text": format_csv([INSTITUTION_ROW], "\t").encode("utf-16"),
     "decomposed accents": unicodedata.normalize("NFD", CLEAN_CSV).encode(),
     "empty rows": CLEAN_CSV.replace("\n", "\n\n").encode(),
     "uppercase header": format_csv(
@@ -39,6 +39,7 @@ UNREADABLE_FILES = {
     "row 1: Missing columns: address": CLEAN_CSV.replace("address", "direccion").encode(),
     "row 1: Repeated columns: phone": format_csv([INSTITUTION_ROW | {"Phone": "123"}]).encode(),
     "row 2: The cell count differs": CLEAN_CSV.replace('"', "").encode(),
+    "Not a text file": b"PK\x03\x04\x14\x00\x06\x00",
     "the limit is 5 MB": CLEAN_CSV.encode().ljust(5_000_001),
 }
 
@@ -102,10 +103,22 @@ def test_restores_a_month_that_excel_rewrote():
     assert normalize_dates(["jul-25", "sept-26"]) == ["2025-07", "2026-09"]
 
 
-@pytest.mark.parametrize("encoding", ["cp1252", "cp850", "mac_roman", "utf-16"])
-def test_rejects_an_encoding_other_than_utf8(content_directory, encoding):
-    (content_directory / "institutions.csv").write_bytes(CLEAN_CSV.encode(encoding))
+@pytest.mark.parametrize(
+    "damaged_bytes", ["ñ".encode("cp1252"), "\N{REPLACEMENT CHARACTER}".encode()]
+)
+def test_rejects_mixed_encodings_and_lost_characters(content_directory, damaged_bytes):
+    damaged_csv = CLEAN_CSV.encode().replace("ñ".encode(), damaged_bytes)
+    (content_directory / "institutions.csv").write_bytes(damaged_csv)
 
-    assert list_errors(content_directory) == [
-        "institutions.csv: The file is not UTF-8 text. Save it as UTF-8 ('CSV UTF-8' in Excel)."
-    ]
+    [error] = list_errors(content_directory)
+    assert error.startswith("institutions.csv, line 2:")
+    assert "wrong encoding" in error
+
+
+@pytest.mark.parametrize("encoding", ["cp850", "mac_roman"])
+def test_rejects_the_ms_dos_and_macintosh_encodings(content_directory, encoding):
+    text = format_csv([INSTITUTION_ROW | {"name": "Comisaría de Familia Engativá y Fontibón"}])
+    (content_directory / "institutions.csv").write_bytes(text.encode(encoding))
+
+    [error] = list_errors(content_directory)
+    assert "wrong encoding" in error
