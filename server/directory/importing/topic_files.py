@@ -1,6 +1,7 @@
 """Reads `<id>.es.md` and `<id>.en.md`: YAML front matter, then the Markdown body."""
 
 import re
+from collections import Counter
 from functools import partial
 from pathlib import Path
 
@@ -55,7 +56,9 @@ def _read_topic_file(path: Path) -> Record:
         ) from error
     if not metadata:
         raise ContentError(f"{path.name}: Expected front matter between two '---' lines.")
-    _check_trailing_comments(text, path.name)
+    front_matter, _ = YAMLHandler().split(text.strip())
+    _check_repeated_keys(front_matter, path.name)
+    _check_trailing_comments(front_matter, path.name)
 
     # A key without a value counts as missing.
     topic = {
@@ -66,9 +69,16 @@ def _read_topic_file(path: Path) -> Record:
     return {**topic, "body": body}
 
 
-def _check_trailing_comments(text: str, file_name: str) -> None:
+def _check_repeated_keys(front_matter: str, file_name: str) -> None:
+    """YAML keeps only the last value of a repeated key."""
+    mapping = yaml.compose(front_matter, yaml.SafeLoader)
+    keys = [key.value for key, _ in mapping.value] if mapping else []
+    if repeated_keys := sorted(key for key, count in Counter(keys).items() if count > 1):
+        raise ContentError(f"{file_name}: Repeated keys: {', '.join(repeated_keys)}.")
+
+
+def _check_trailing_comments(front_matter: str, file_name: str) -> None:
     """YAML reads the unquoted address `Calle 26 # 57-83` as `Calle 26` and a comment."""
-    front_matter, _ = YAMLHandler().split(text.strip())
     for token in yaml.scan(front_matter):
         if not (isinstance(token, yaml.ScalarToken) and token.plain and token.end_mark):
             continue

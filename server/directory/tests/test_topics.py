@@ -122,3 +122,10 @@ def test_accepts_an_unquoted_sources_date(content_directory):
     write_topic(content_directory, "es", sources_date=date(2026, 10, 1))
 
     assert load_topic(content_directory)["sourcesDate"] == "2026-10-01"
+
+
+def test_rejects_a_repeated_key(content_directory):
+    text = "---\nkeywords: [golpes]\nkeywords: [amenazas]\n---\nTexto"
+    (content_directory / "topics" / "protection.es.md").write_text(text)
+
+    assert list_errors(content_directory) == ["protection.es.md: Repeated keys: keywords."]
