@@ -60,6 +60,7 @@ export default function createAppConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/icons/icon.png',
     updates: { enabled: false },
+    experiments: { reactCompiler: true },
     locales: { es: { ios: PERMISSION_TEXTS.es }, en: { ios: PERMISSION_TEXTS.en } },
     extra: { apiUrl: readApiUrl(), hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },
     android: {
