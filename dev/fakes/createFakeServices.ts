@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { directorySchema } from '../../src/domain/directory';
 import type { Services } from '../../src/platform/services';
 import { createFakeContactPickerService } from './fakeContactPickerService';
 import type { FakeDevice } from './fakeDevice';
@@ -37,7 +38,8 @@ export function createFakeServices(device: FakeDevice): FakeServices {
     moveScreenReaderFocus: () => undefined,
     readBundledDirectory() {
       device.setState({ bundledDirectoryReadAtMs: performance.now() });
-      return bundledDirectory ?? require('../../assets/directory.json');
+      if (bundledDirectory !== null) return directorySchema.parse(bundledDirectory);
+      return require('../../assets/directory.json');
     },
   };
 }

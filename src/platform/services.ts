@@ -3,6 +3,7 @@ import type { HostInstance } from 'react-native';
 
 import type { DirectoryService } from '../api/directoryService';
 import type { GeoService } from '../api/geoService';
+import type { Directory } from '../domain/directory';
 import type { ContactPickerService } from './contactPickerService';
 import type { LocationService } from './locationService';
 import type { MapViews } from './mapViews';
@@ -70,6 +71,6 @@ export interface Services extends StorageServices {
   hideSplashScreen(): void;
   moveScreenReaderFocus(element: HostInstance): void;
   playHapticImpact(): void;
-  /** Evaluates the bundled directory file on first call, which keeps it out of start-up. */
-  readBundledDirectory(): unknown;
+  /** Evaluates assets/directory.json on first call. A test validates it, so the phone does not. */
+  readBundledDirectory(): Directory;
 }

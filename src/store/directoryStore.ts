@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { buildDirectoryEtag } from '../api/directoryService';
-import { directorySchema, type Directory } from '../domain/directory';
+import type { Directory } from '../domain/directory';
 import { isRefreshDue, selectDirectory } from '../domain/directoryRefresh';
 import {
   readDirectoryCopy,
@@ -11,7 +11,7 @@ import {
 import type { StoreDependencies } from './storeDependencies';
 
 export type DirectoryState = {
-  /** Null until `loadDirectory` has parsed a copy. */
+  /** Null until `loadDirectory` has read a copy. */
   directory: Directory | null;
   refreshStatus: 'idle' | 'refreshing' | 'current' | 'failed';
   /** True from a failed refresh until a successful one, so also during a retry. */
@@ -34,9 +34,6 @@ export function createDirectoryStore({ services, settings }: StoreDependencies):
   /** The ETag of the copy that the next launch will load. */
   let localEtag: string | null = null;
 
-  const parseBundledDirectory = (): Directory =>
-    directorySchema.parse(services.readBundledDirectory());
-
   async function saveFetchTime({ version }: Directory): Promise<void> {
     await settings.saveSettings({
       directoryVersion: version,
@@ -45,7 +42,7 @@ export function createDirectoryStore({ services, settings }: StoreDependencies):
   }
 
   async function applyDownload(copy: DirectoryCopy): Promise<void> {
-    const directory = selectDirectory(parseBundledDirectory(), copy.directory);
+    const directory = selectDirectory(services.readBundledDirectory(), copy.directory);
     store.setState({ directory, refreshStatus: 'current', isOutdated: false });
     // After a failed write the fetch time stays unchanged, so the download is repeated when due.
     if (!(await writeDirectoryCopy(services.keyValueStorage, copy))) return;
@@ -74,7 +71,7 @@ export function createDirectoryStore({ services, settings }: StoreDependencies):
 
   async function loadDirectory(): Promise<void> {
     const storedCopy = await readDirectoryCopy(services.keyValueStorage);
-    const directory = selectDirectory(parseBundledDirectory(), storedCopy?.directory);
+    const directory = selectDirectory(services.readBundledDirectory(), storedCopy?.directory);
     localEtag =
       storedCopy?.directory.version === directory.version
         ? storedCopy.etag

@@ -7,6 +7,7 @@ import { buildDirectoryWithTopicBody, MINIMAL_DIRECTORY } from '../../dev/sample
 import { createScenarioDevice } from '../../dev/scenario';
 import { createDirectoryService } from '../../src/api/directoryService';
 import { createHttpClient, MAX_RESPONSE_BYTES } from '../../src/api/httpClient';
+import { directorySchema } from '../../src/domain/directory';
 import { createEncryptedStorage } from '../../src/storage/encryptedStorage';
 import { createDirectoryStore } from '../../src/store/directoryStore';
 import { createSettingsStore } from '../../src/store/settingsStore';
@@ -75,6 +76,10 @@ function advanceClock(durationMs: number) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('the bundled directory is valid and needs no default from the schema', () => {
+  expect(directorySchema.parse(bundledDirectory)).toEqual(bundledDirectory);
+});
+
 describe('a failed refresh', () => {
   const duplicateTopics = [...MINIMAL_DIRECTORY.topics, ...MINIMAL_DIRECTORY.topics];
   const expectedState = { isOutdated: true, directory: { version: bundledDirectory.version } };
@@ -92,7 +97,7 @@ describe('a failed refresh', () => {
     ['status 500', createHandler(500)],
     ['status 404 with a valid body', createHandler(404, JSON.stringify(MINIMAL_DIRECTORY))],
     ['malformed JSON', createHandler(200, '{"version": "2", "instit')],
-    ["a Wi-Fi portal's HTML", createHandler(200, '<html><body>Sign in</body></html>')],
+    ["a captive portal's HTML", createHandler(200, '<html><body>Sign in</body></html>')],
     ['no institutions', createJsonHandler({ ...MINIMAL_DIRECTORY, institutions: [] })],
     ['no topics', createJsonHandler({ ...MINIMAL_DIRECTORY, topics: [] })],
     ['duplicate topic ids', createJsonHandler({ ...MINIMAL_DIRECTORY, topics: duplicateTopics })],
