@@ -1,26 +1,46 @@
-import type { ComponentProps, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type PressableStateCallbackType,
+  type ViewProps,
+} from 'react-native';
 
-import { useColors } from '../theme';
+import { makeStyles, useColors } from '../theme';
 
-export type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'style'> & {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-};
+export type TouchableProps = Omit<PressableProps, 'children' | 'style'> &
+  Pick<ViewProps, 'children' | 'style'>;
 
 /** The base of every control: a button by default, with a pressed state clipped to its shape. */
-export function Touchable({ children, ...props }: TouchableProps): ReactNode {
+export function Touchable({ children, style, ...props }: TouchableProps): ReactNode {
   const { ripple } = useColors();
+  const styles = useStyles();
+
+  function renderWithHighlight({ pressed }: PressableStateCallbackType): ReactNode {
+    return (
+      <>
+        {children}
+        {pressed && <View style={styles.highlight} />}
+      </>
+    );
+  }
+
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
-      borderless
-      rippleColor={ripple}
-      underlayColor={ripple}
+      android_ripple={{ color: ripple, foreground: true }}
       {...props}
+      style={[styles.control, style]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {Platform.OS === 'android' ? children : renderWithHighlight}
+    </Pressable>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  control: { overflow: 'hidden' },
+  highlight: { ...StyleSheet.absoluteFill, pointerEvents: 'none', backgroundColor: colors.ripple },
+}));
