@@ -1,19 +1,12 @@
-import {
-  createContext,
-  use,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-  type RefObject,
-} from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { makeStyles, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = {
+type Props = Pick<ViewProps, 'onLayout'> & {
   label: string;
   onPress(): void;
   /** Makes the chip a toggle. Without it, the chip is a button. */
@@ -23,11 +16,10 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-const ScrollerContext = createContext<RefObject<ScrollView | null> | null>(null);
-
 export function Chip({
   label,
   onPress,
+  onLayout,
   isSelected,
   icon,
   trailingIcon,
@@ -36,25 +28,13 @@ export function Chip({
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   const leadingIcon = isSelected && !trailingIcon ? 'checkmark' : icon;
-  const scrollerRef = use(ScrollerContext);
-  const offsetXRef = useRef(0);
-
-  function handlePress(): void {
-    // A chip at the edge scrolls into view, with part of the previous chip still showing.
-    scrollerRef?.current?.scrollTo({
-      x: Math.max(0, offsetXRef.current - sizes.touchTarget),
-      animated: false,
-    });
-    onPress();
-  }
-
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      onPress={handlePress}
-      onLayout={(event) => (offsetXRef.current = event.nativeEvent.layout.x)}
+      onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={sizes.iconSmall} color={color} />}
@@ -63,24 +43,6 @@ export function Chip({
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={sizes.iconSmall} color={color} />}
     </Touchable>
-  );
-}
-
-/** One line of chips that scrolls to the screen's edges. */
-export function ChipScroller({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  const scrollerRef = useRef<ScrollView>(null);
-  return (
-    <ScrollView
-      ref={scrollerRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      <ScrollerContext value={scrollerRef}>{children}</ScrollerContext>
-    </ScrollView>
   );
 }
 
@@ -99,6 +61,4 @@ const useStyles = makeStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -1,5 +1,5 @@
-import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { radii, spacing, toneColors, useFillStyles, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -19,8 +19,8 @@ export const Tag = memo(function Tag({ label, tone = 'primary', icon }: Props): 
   );
 });
 
-export function TagRow({ children }: PropsWithChildren): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+export function TagRow({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  return <View style={[styles.row, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ export type InstitutionEntry = {
   distanceM: number | null;
 };
 
-export type InstitutionIndex = InstitutionSearch & {
+type InstitutionIndex = InstitutionSearch & {
   /** By name, with the entries that have no coordinates last. */
   entries: InstitutionEntry[];
 };
@@ -29,7 +29,7 @@ export function createInstitutionEntry(institution: Institution): InstitutionEnt
   };
 }
 
-export function addDistance(entry: InstitutionEntry, origin: Coordinates): InstitutionEntry {
+function addDistance(entry: InstitutionEntry, origin: Coordinates): InstitutionEntry {
   return { ...entry, distanceM: entry.coordinates && getDistanceM(origin, entry.coordinates) };
 }
 

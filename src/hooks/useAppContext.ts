@@ -6,7 +6,7 @@ import type { Services } from '../platform/services';
 import type { Stores } from '../store/createStores';
 import type { SessionState } from '../store/sessionStore';
 
-export type AppContextValue = { services: Services; stores: Stores };
+type AppContextValue = { services: Services; stores: Stores };
 
 export const AppContext = createContext<AppContextValue | null>(null);
 

@@ -1,9 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { InstitutionFilter } from '../../domain/institutionFilter';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
 import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
@@ -19,9 +19,6 @@ type Props = {
   onChangeView(view: ResultsView): void;
   onChangeFilter: FilterSetter;
 };
-
-/** On a shorter screen, the origin control would leave too little room for the map. */
-const MIN_HEIGHT_FOR_MAP_ORIGIN = 700;
 
 const ViewToggle = memo(function ViewToggle({
   view,
@@ -46,12 +43,17 @@ const ViewToggle = memo(function ViewToggle({
 export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }: Props): ReactNode {
   const { t } = useTranslation('findHelp');
   const [isSearching, setIsSearching] = useState(false);
-  const { height } = useSafeAreaFrame();
-  const showsOrigin = !isSearching && (view === 'list' || height >= MIN_HEIGHT_FOR_MAP_ORIGIN);
+  const { isCompact } = useSizeClasses();
+  // On a compact screen, the origin control would leave too little room for the map.
+  const showsOrigin = !isSearching && (view === 'list' || !isCompact);
+
+  function setQuery(query: string): void {
+    onChangeFilter((previous) => ({ ...previous, query }));
+  }
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
-    if (filter.query !== '') onChangeFilter({ ...filter, query: '' });
+    if (isSearching) setQuery('');
   }
 
   return (
@@ -70,7 +72,7 @@ export function FindHelpControls({ view, filter, onChangeView, onChangeFilter }:
           label={t('search.label')}
           placeholder={t('search.placeholder')}
           value={filter.query}
-          onChangeText={(query) => onChangeFilter({ ...filter, query })}
+          onChangeText={setQuery}
         />
       )}
       {showsOrigin && <OriginControl relation="near" />}

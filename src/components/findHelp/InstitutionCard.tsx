@@ -38,15 +38,13 @@ export const InstitutionCard = memo(function InstitutionCard({
       >
         <AccentBar />
         <View style={styles.content}>
-          <View style={styles.text}>
-            <View style={[styles.title, phone ? styles.titleBesideButton : null]}>
-              <PurposeLabel entry={entry} />
-              <AppText variant="bodyStrong">{name}</AppText>
-            </View>
-            <AppText variant="caption">{[address, locality].filter(Boolean).join(' · ')}</AppText>
-            <DialingInstructions institution={institution} />
+          <View style={[styles.title, phone ? styles.titleBesideButton : null]}>
+            <PurposeLabel entry={entry} />
+            <AppText variant="bodyStrong">{name}</AppText>
           </View>
-          <TagRow>
+          <AppText variant="caption">{[address, locality].filter(Boolean).join(' · ')}</AppText>
+          <DialingInstructions institution={institution} />
+          <TagRow style={styles.tags}>
             {distanceM !== null && (
               <Tag icon="navigate" label={formatDistance(distanceM, language)} />
             )}
@@ -70,9 +68,9 @@ export const InstitutionCard = memo(function InstitutionCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 10, padding: spacing.md },
-  content: { flex: 1, gap: spacing.sm },
-  text: { gap: spacing.xxs },
+  content: { flex: 1, gap: spacing.xxs },
   title: { gap: spacing.xs },
   titleBesideButton: { paddingRight: sizes.touchTarget },
+  tags: { marginTop: 6 },
   callButton: { position: 'absolute', top: 10, right: 10 },
 });

@@ -1,6 +1,6 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { Institution } from '../../domain/directory';
 import type { InstitutionFilter } from '../../domain/institutionFilter';
@@ -8,10 +8,10 @@ import type { InstitutionEntry } from '../../domain/institutionIndex';
 import { getFilterHelplineId } from '../../domain/suggestedHelpline';
 import { useServices, useSession } from '../../hooks/useAppContext';
 import { useInstitutionResults } from '../../hooks/useInstitutionResults';
-import { usePreviousFrameValue } from '../../hooks/usePreviousFrameValue';
-import { useUsableHeight } from '../../hooks/useUsableHeight';
 import { useOpeningCalendar } from '../../hooks/useOpeningCalendar';
 import { useDeviceOriginRefresh } from '../../hooks/useOrigin';
+import { useSizeClasses } from '../../hooks/useSizeClasses';
+import { useTopRowsFirst } from '../../hooks/useTopRowsFirst';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { OutdatedDirectoryNotice } from '../directory/OutdatedDirectoryNotice';
@@ -28,9 +28,10 @@ import { ResultsSummary } from './ResultsSummary';
 
 type Props = { institutions: Institution[]; initialFilter: InstitutionFilter };
 
+/** The cards that show below the controls. */
+const VISIBLE_CARD_COUNT = 3;
 const RENDER_BATCH_SIZE = 4;
 const RENDER_WINDOW_SIZE = 3;
-const MIN_HEIGHT_FOR_HELPLINES_LINK = 580;
 const NO_ENTRIES: InstitutionEntry[] = [];
 
 /** Cards hold no state, so keying by index lets a filter update them in place of remounting them. */
@@ -53,29 +54,26 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
   const { mapViews } = useServices();
   const isConnected = useSession((session) => session.isConnected);
   const calendar = useOpeningCalendar();
-  const [selectedFilter, setFilter] = useState(initialFilter);
-  // The controls respond in the first frame, and the results follow in the next.
-  const filter = usePreviousFrameValue(selectedFilter);
+  const [filter, setFilter] = useState(initialFilter);
   const [requestedView, setRequestedView] = useState<ResultsView>('list');
   const { entries, unknownHoursCount } = useInstitutionResults(institutions, filter, calendar);
-  // On a short screen, the link to the helplines moves below the unfiltered results.
-  const isShort = useUsableHeight() < MIN_HEIGHT_FOR_HELPLINES_LINK;
+  const rows = useTopRowsFirst(entries, VISIBLE_CARD_COUNT);
+  const { isShort } = useSizeClasses();
   const showsAdvice = filter.query === '' && (filter.groups.length > 0 || !isShort);
   const isMapRequested = requestedView === 'map';
   const showsMap = isMapRequested && isConnected && mapViews !== null;
   useDeviceOriginRefresh();
 
-  const renderCard = useCallback<ListRenderItem<InstitutionEntry>>(
-    ({ item }) => <InstitutionCard entry={item} calendar={calendar} />,
-    [calendar],
-  );
+  function renderCard({ item }: ListRenderItemInfo<InstitutionEntry>): ReactElement {
+    return <InstitutionCard entry={item} calendar={calendar} />;
+  }
 
   const openNowChip = (
     <Chip
       icon="time-outline"
       label={t('opening.open')}
-      isSelected={selectedFilter.isOpenNow}
-      onPress={() => setFilter({ ...selectedFilter, isOpenNow: !selectedFilter.isOpenNow })}
+      isSelected={filter.isOpenNow}
+      onPress={() => setFilter((previous) => ({ ...previous, isOpenNow: !previous.isOpenNow }))}
     />
   );
 
@@ -83,7 +81,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
     <View style={styles.stack}>
       <FindHelpControls
         view={showsMap ? 'map' : 'list'}
-        filter={selectedFilter}
+        filter={filter}
         onChangeView={setRequestedView}
         onChangeFilter={setFilter}
       />
@@ -108,7 +106,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
           {t('results.unknownHours', { count: unknownHoursCount })}
         </Footnote>
       )}
-      {(filter.groups.length > 0 || !showsAdvice) && <HelplinesLink />}
+      <HelplinesLink />
     </View>
   );
 
@@ -128,7 +126,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
 
   return (
     <FlatList
-      data={showsMap ? NO_ENTRIES : entries}
+      data={showsMap ? NO_ENTRIES : rows}
       keyExtractor={getEntryKey}
       renderItem={renderCard}
       ListHeaderComponent={header}
