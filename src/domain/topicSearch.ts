@@ -12,7 +12,7 @@ import {
   splitWords,
 } from './topicSearchTerms';
 
-const MAX_RESULT_COUNT = 6;
+export const MAX_RESULT_COUNT = 6;
 /** A result must reach this fraction of the best score. */
 const MIN_RELATIVE_SCORE = 0.05;
 const MIN_WORD_LENGTH = 2;

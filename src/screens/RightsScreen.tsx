@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -10,12 +10,12 @@ import { useTopics, useTopicSearch } from '../components/rights/useTopics';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { findTopics } from '../domain/rightsTopic';
-import { isSearchableQuery } from '../domain/topicSearch';
-import { usePreviousFrameValue } from '../hooks/usePreviousFrameValue';
-import { spacing } from '../theme';
+import { isSearchableQuery, MAX_RESULT_COUNT } from '../domain/topicSearch';
+import { makeStyles, spacing } from '../theme';
 
 export function RightsScreen(): ReactNode {
   const { t } = useTranslation(['rights', 'common']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const topics = useTopics();
   const searchTopics = useTopicSearch();
@@ -25,20 +25,13 @@ export function RightsScreen(): ReactNode {
   const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Rights');
   if (!isSelectedTab && query !== '') setQuery('');
 
-  // The field shows each keystroke in the first frame, and the results follow in the next.
-  const appliedQuery = usePreviousFrameValue(query);
-  const results = useMemo(() => {
-    if (topics === null || !isSearchableQuery(appliedQuery)) return null;
-    return findTopics(topics, searchTopics(appliedQuery));
-  }, [topics, searchTopics, appliedQuery]);
+  const results =
+    topics && isSearchableQuery(query) ? findTopics(topics, searchTopics(query)) : null;
 
-  const openTopic = useCallback(
-    (topicId: string) => {
-      Keyboard.dismiss();
-      navigation.navigate('RightsTopic', { topicId });
-    },
-    [navigation],
-  );
+  function openTopic(topicId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('RightsTopic', { topicId });
+  }
 
   return (
     <Screen title={t('common:features.rights')} isScrollable={false}>
@@ -50,25 +43,28 @@ export function RightsScreen(): ReactNode {
           onChangeText={setQuery}
         />
       </View>
-      {topics === null && <LoadingIndicator />}
-      {topics && (
-        <View style={results ? styles.hidden : styles.list}>
-          <TopicList topics={topics} onOpenTopic={openTopic} />
+      <View style={styles.body}>
+        {/* The results cover the list, which keeps its views and its scroll position. */}
+        <View aria-hidden={results !== null} style={styles.body}>
+          {topics ? <TopicList topics={topics} onOpenTopic={openTopic} /> : <LoadingIndicator />}
         </View>
-      )}
-      {results && (
-        <TopicSearchResults
-          results={results}
-          onOpenTopic={openTopic}
-          onClear={() => setQuery('')}
-        />
-      )}
+        {/* Rendered ahead with other topics, so that the first search only updates the rows. */}
+        <Activity mode={results ? 'visible' : 'hidden'}>
+          <View style={styles.results}>
+            <TopicSearchResults
+              results={results ?? topics?.slice(0, MAX_RESULT_COUNT) ?? []}
+              onOpenTopic={openTopic}
+              onClear={() => setQuery('')}
+            />
+          </View>
+        </Activity>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  list: { flex: 1 },
-  hidden: { display: 'none' },
-});
+  body: { flex: 1 },
+  results: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+}));

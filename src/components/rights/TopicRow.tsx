@@ -24,11 +24,12 @@ export const TopicRow = memo(function TopicRow({ topic, onOpenTopic }: RowProps)
   );
 });
 
+/** Rows hold no state, so keying by index lets a search update them without remounting. */
 export function TopicGroup({ topics, onOpenTopic }: GroupProps): ReactNode {
   return (
     <ListGroup>
-      {topics.map((topic) => (
-        <TopicRow key={topic.id} topic={topic} onOpenTopic={onOpenTopic} />
+      {topics.map((topic, index) => (
+        <TopicRow key={index} topic={topic} onOpenTopic={onOpenTopic} />
       ))}
     </ListGroup>
   );
