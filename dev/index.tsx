@@ -2,6 +2,7 @@ import './preview/previewGlobals';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { create } from 'zustand';
 
 import { App } from '../src/App';
@@ -44,4 +45,6 @@ function Preview(): ReactNode {
   );
 }
 
+// A phone detaches the tabs that are not selected. On the web, that is off by default.
+enableScreens();
 registerRootComponent(Preview);
