@@ -16,7 +16,6 @@ import { OnboardingScreen } from './screens/OnboardingScreen';
 import { SplashScreen } from './screens/SplashScreen';
 import { StorageErrorScreen } from './screens/StorageErrorScreen';
 import { UnexpectedErrorScreen } from './screens/UnexpectedErrorScreen';
-import { useIsDarkMode } from './theme';
 
 function ScreenHost({ children }: PropsWithChildren): ReactNode {
   return (
@@ -36,18 +35,14 @@ const MainContent = memo(function MainContent(): ReactNode {
 
 /** From back to front: the screens, the lock, the call sheet, Quick Exit, the blank covers. */
 export function AppLayers(): ReactNode {
-  const { storageStatus, lifecycleState, isLocked, isExited } = useSession((session) => session);
-  const onboardingDone = useSettings((settings) => settings.onboardingDone);
-  const isDarkMode = useIsDarkMode();
+  const { lifecycleState, isLocked, isExited } = useSession((session) => session);
   const isActive = lifecycleState === 'active';
   // Quick Exit draws a cover first, because unmounting the screens takes longer than a frame.
   const isUnmounted = (usePreviousFrameValue(isExited) || !isActive) && isExited;
-  const isOnboarding = storageStatus === 'ready' && !onboardingDone;
-  const hasGradientHeader = !isExited && (isLocked || isOnboarding || storageStatus === 'loading');
 
   return (
     <>
-      <StatusBar style={hasGradientHeader || isDarkMode ? 'light' : 'dark'} />
+      <StatusBar style="auto" />
       {/* Unmounting the screens discards the navigation stack and everything unsaved. */}
       {isUnmounted ? (
         <QuickExitCover />
@@ -69,7 +64,7 @@ export function AppLayers(): ReactNode {
             )}
             <CallSheet />
           </ModalHost>
-          <QuickExitButton isOnGradient={hasGradientHeader} />
+          <QuickExitButton />
         </Layer>
       )}
       {!isUnmounted && (isExited || !isActive) && <OpaqueCover />}

@@ -6,9 +6,9 @@ type Props = { isGradient: boolean };
 
 const mountedStore = createStore<{ entries: Props[] }>(() => ({ entries: [] }));
 
-/** Returns `isGradient` of the newest `HeaderBackground`, or undefined when none is mounted. */
-export function useIsHeaderGradient(): boolean | undefined {
-  return useStore(mountedStore, ({ entries }) => entries.at(-1)?.isGradient);
+/** Returns `isGradient` of the newest `HeaderBackground`, or false when none is mounted. */
+export function useIsHeaderGradient(): boolean {
+  return useStore(mountedStore, ({ entries }) => entries.at(-1)?.isGradient ?? false);
 }
 
 /** Tells the status bar and Quick Exit, which are drawn above every screen, what is behind them. */

@@ -7,13 +7,12 @@ import { makeStyles, sizes, spacing } from '../../theme';
 import { HeaderPill } from '../HeaderPill';
 import { useIsHeaderGradient } from './HeaderBackground';
 
-/** A screen's `HeaderBackground` overrides `isOnGradient`. */
-export function QuickExitButton({ isOnGradient }: { isOnGradient: boolean }): ReactNode {
+export function QuickExitButton(): ReactNode {
   const { t } = useTranslation();
   const { startQuickExit } = useStores().session;
   const styles = useStyles();
   const top = useSafeAreaInsets().top + (sizes.header - sizes.touchTarget) / 2;
-  const isWhite = useIsHeaderGradient() ?? isOnGradient;
+  const isWhite = useIsHeaderGradient();
   return (
     <HeaderPill
       icon="log-out-outline"
