@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, sizes, spacing, toneColors, useFillStyles, type Tone } from '../theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
+import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -37,7 +38,7 @@ export function Notice({
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.notice, useFillStyles()[container]]}>
-      <Icon name={icon} size={20} color={foreground} />
+      <CaptionIcon name={icon} size={20} color={foreground} />
       <View style={styles.text}>
         {title && (
           <AppText variant="bodyStrong" color={foreground}>

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { preventWrapping } from '../../domain/lineBreaks';
 import { localizeRecord } from '../../domain/localizeRecord';
 import type { SuggestedHelplineId } from '../../domain/suggestedHelpline';
 import { useStores } from '../../hooks/useAppContext';
@@ -68,11 +69,10 @@ export function HelplineSuggestion({ helplineId }: Props): ReactNode {
   if (!helplineId || !helpline) return <HelplinesLink />;
 
   const { name, phoneLabel } = localizeRecord(helpline, language);
-  const nonBreakingPhone = phoneLabel.replaceAll(' ', '\u00A0');
   return (
     <Banner
       icon="call"
-      title={name.includes(phoneLabel) ? name : `${name} · ${nonBreakingPhone}`}
+      title={name.includes(phoneLabel) ? name : `${name} · ${preventWrapping(phoneLabel)}`}
       description={t(`helplines.${helplineId}`)}
       accessibilityHint={t('callName', { name })}
       onPress={() => call.dialPhone(phoneLabel)}

@@ -91,7 +91,7 @@ export function InstitutionResults({ institutions, initialFilter }: Props): Reac
       {isMapRequested && mapViews && !isConnected && <OfflineNotice message={t('map.offline')} />}
       {!showsMap && (
         <>
-          <OutdatedDirectoryNotice />
+          {!isMapRequested && <OutdatedDirectoryNotice />}
           {showsAdvice && <FilterAdvice filter={filter} />}
           <ResultsSummary resultCount={entries.length} trailing={openNowChip} />
         </>
