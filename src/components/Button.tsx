@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { makeStyles, sizes, spacing, useColors, useFillStyles, type ColorName } from '../theme';
+import { makeStyles, sizes, spacing, useFillStyles, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 type VariantColors = { content: ColorName; fill?: ColorName; hasBorder?: boolean };
@@ -49,7 +49,6 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const fillStyles = useFillStyles();
   const { content, fill, hasBorder }: VariantColors = isDisabled
     ? DISABLED_COLORS
@@ -64,7 +63,7 @@ export function Button({
       accessibilityHint={accessibilityHint}
       style={[buttonStyles.shape, fill && fillStyles[fill], hasBorder && styles.border, style]}
     >
-      {isBusy && <ActivityIndicator size={18} color={colors[content]} aria-hidden />}
+      {isBusy && <Spinner color={content} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
       <AppText variant="bodyStrong" color={content} isCentered style={buttonStyles.label}>
         {label}

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { formatDate } from '../../domain/bogotaTime';
@@ -9,10 +8,11 @@ import { preventWrapping } from '../../domain/lineBreaks';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useAppContext';
 import { useLanguage } from '../../hooks/useLanguage';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { Spinner } from '../Spinner';
 import { Tag } from '../Tag';
 
 const STATUS_TAG_PROPS = {
@@ -40,13 +40,7 @@ export function DirectoryRefreshRow(): ReactNode {
       icon="cloud-download-outline"
       title={t('refresh.action')}
       description={date && t('refresh.date', { date })}
-      trailing={
-        refreshStatus === 'refreshing' ? (
-          <ActivityIndicator size={sizes.icon} aria-hidden />
-        ) : (
-          <Icon name="refresh" />
-        )
-      }
+      trailing={refreshStatus === 'refreshing' ? <Spinner /> : <Icon name="refresh" />}
       onPress={startRefresh}
     >
       {refreshStatus !== 'idle' && (

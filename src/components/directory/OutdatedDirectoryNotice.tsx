@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { formatDate } from '../../domain/bogotaTime';
@@ -11,6 +10,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { radii, sizes, toneColors, useColors } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
+import { Spinner } from '../Spinner';
 
 /** Renders nothing unless the last refresh failed. */
 export const OutdatedDirectoryNotice = memo(function OutdatedDirectoryNotice(): ReactNode {
@@ -36,12 +36,7 @@ export const OutdatedDirectoryNotice = memo(function OutdatedDirectoryNotice(): 
         <Notice tone={tone} icon="cloud-offline-outline" message={t('outdated', { date })} />
       </View>
       {refreshStatus === 'refreshing' ? (
-        <ActivityIndicator
-          size={sizes.icon}
-          color={colors[foreground]}
-          aria-label={t('refresh.refreshing')}
-          style={styles.indicator}
-        />
+        <Spinner color={foreground} label={t('refresh.refreshing')} style={styles.indicator} />
       ) : (
         <IconButton
           icon="refresh"

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Spinner } from '../Spinner';
 
 export function ProgressLine({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View style={styles.row}>
-      <ActivityIndicator size={sizes.iconSmall} aria-hidden />
+      <Spinner />
       <AppText variant="caption" color="textBody" style={styles.message}>
         {message}
       </AppText>
