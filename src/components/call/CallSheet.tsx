@@ -11,12 +11,17 @@ import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
 import { LargePhoneNumber } from './LargePhoneNumber';
 
-function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
+function useIsConfirming(): boolean {
+  return useStore(useStores().call, (state) => state.sheet?.kind === 'confirm');
+}
+
+/** Disabled while the sheet waits off screen, where a keyboard could still reach them. */
+function ConfirmButtons(): ReactNode {
   const { t } = useTranslation();
   const { dialPhone, closeSheet } = useStores().call;
   const emergencyNumber = useEmergencyNumber();
-  const isCityNumber = emergencyNumber === CITY_EMERGENCY_NUMBER;
-  const footer = (
+  const isOpen = useIsConfirming();
+  return (
     <>
       <Button
         isDisabled={!isOpen}
@@ -25,7 +30,7 @@ function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
         label={t('actions.call')}
         onPress={() => dialPhone(emergencyNumber)}
       />
-      {!isCityNumber && (
+      {emergencyNumber !== CITY_EMERGENCY_NUMBER && (
         <Button
           isDisabled={!isOpen}
           variant="outlined"
@@ -41,10 +46,31 @@ function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
       />
     </>
   );
+}
+
+function ConfirmMessage(): ReactNode {
+  const { t } = useTranslation();
+  const emergencyNumber = useEmergencyNumber();
+  const isCityNumber = emergencyNumber === CITY_EMERGENCY_NUMBER;
   return (
-    <Sheet isOpen={isOpen} title={t('call.confirmTitle')} footer={footer} onDismiss={closeSheet}>
+    <>
       <LargePhoneNumber phone={emergencyNumber} tone="danger" />
       <AppText isCentered>{t(isCityNumber ? 'call.cityMessage' : 'call.customMessage')}</AppText>
+    </>
+  );
+}
+
+function ConfirmSheet({ isOpen }: { isOpen: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { closeSheet } = useStores().call;
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t('call.confirmTitle')}
+      footer={<ConfirmButtons />}
+      onDismiss={closeSheet}
+    >
+      <ConfirmMessage />
     </Sheet>
   );
 }
@@ -68,7 +94,7 @@ function ManualDialSheet({ phone }: { phone: string }): ReactNode {
 
 export function CallSheet(): ReactNode {
   const sheet = useStore(useStores().call, (state) => state.sheet);
-  const isConfirming = sheet?.kind === 'confirm';
+  const isConfirming = useIsConfirming();
   // Mounting and measuring a sheet takes several frames, so it happens just after start-up.
   const isPreloaded = usePreviousFrameValue(true, false);
   return (
