@@ -50,7 +50,7 @@ export function RightsScreen(): ReactNode {
         </View>
         {/* Rendered ahead with other topics, so that the first search only updates the rows. */}
         <Activity mode={results ? 'visible' : 'hidden'}>
-          <View style={styles.results}>
+          <View aria-hidden={results === null} style={styles.results}>
             <TopicSearchResults
               results={results ?? topics?.slice(0, MAX_RESULT_COUNT) ?? []}
               onOpenTopic={openTopic}

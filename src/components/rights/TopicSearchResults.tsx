@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -19,8 +19,14 @@ export function TopicSearchResults({ results, onOpenTopic, onClear }: Props): Re
   const title = bestTopic ? t('resultCount', { count: results.length }) : t('noMatchTitle');
   useAnnouncement(title);
 
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [bestTopic]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={screenContentStyle}
