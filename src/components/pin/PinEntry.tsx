@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { formatCountdown } from '../../domain/lockout';
 import { appendPinDigit, MIN_PIN_LENGTH } from '../../domain/pin';
@@ -46,20 +46,16 @@ export function PinEntry({
   const isInBackground = useSession((session) => session.lifecycleState === 'background');
   if (isInBackground && pin !== '') setPin('');
 
-  const appendDigit = useCallback((digit: string) => {
+  function appendDigit(digit: string): void {
     setShowsResult(false);
     setPin((current) => appendPinDigit(current, digit));
-  }, []);
+  }
 
   async function submitPin(): Promise<void> {
     setPin('');
     setIsSubmitting(true);
-    try {
-      await onSubmit(pin);
-      setShowsResult(true);
-    } finally {
-      setIsSubmitting(false);
-    }
+    await onSubmit(pin).finally(() => setIsSubmitting(false));
+    setShowsResult(true);
   }
 
   return (
