@@ -26,6 +26,14 @@ test("a selected pin's card does not cover the pin", async ({ app }) => {
   await expect.poll(() => isTappable(pin)).toBe(true);
 });
 
+test('the last filter chip is whole once selected', async ({ app }) => {
+  await openFindHelp(app);
+
+  await app.pressControl('Policía', 'checkbox');
+
+  await expect(app.getControl('Policía', 'checkbox')).toBeInViewport({ ratio: 1 });
+});
+
 test('the alert offers the location permission without scrolling', async ({ app }) => {
   await app.launchApp({ contacts: SAMPLE_CONTACTS });
 

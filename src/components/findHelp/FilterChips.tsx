@@ -1,6 +1,14 @@
-import { memo, useRef, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -18,29 +26,31 @@ export type FilterSetter = Dispatch<SetStateAction<InstitutionFilter>>;
 type GroupChipProps = {
   group: HelpGroup;
   isSelected: boolean;
-  onToggle(group: HelpGroup, centerX: number): void;
+  onChange: FilterSetter;
+  /** Follows each selection, because the check mark widens the chip. */
+  onSelectedLayout(layout: LayoutRectangle): void;
 };
 
 const GroupChip = memo(function GroupChip({
   group,
   isSelected,
-  onToggle,
+  onChange,
+  onSelectedLayout,
 }: GroupChipProps): ReactNode {
   const { t } = useTranslation('findHelp');
-  const centerXRef = useRef(0);
   return (
     <Chip
       label={t(`groups.${group}`)}
       isSelected={isSelected}
-      onLayout={({ nativeEvent: { layout } }) => (centerXRef.current = layout.x + layout.width / 2)}
-      onPress={() => onToggle(group, centerXRef.current)}
+      onLayout={(event) => isSelected && onSelectedLayout(event.nativeEvent.layout)}
+      onPress={() => onChange((filter) => toggleGroup(filter, group))}
     />
   );
 });
 
 type Props = Pick<InstitutionFilter, 'groups' | 'protectionScope'> & { onChange: FilterSetter };
 
-/** One line of chips that scrolls to the screen's edges and centres the pressed chip. */
+/** One line of chips that scrolls to the screen's edges and centres the selected chip. */
 export function FilterChips({ groups, protectionScope, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { width } = useSafeAreaFrame();
@@ -49,10 +59,13 @@ export function FilterChips({ groups, protectionScope, onChange }: Props): React
   // A link's groups come first, so that its selection shows without scrolling.
   const [orderedGroups] = useState(() => [...new Set([...groups, ...HELP_GROUPS])]);
 
-  function handleToggle(group: HelpGroup, centerX: number): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, centerX - width / 2), animated: !reducesMotion });
-    onChange((filter) => toggleGroup(filter, group));
-  }
+  const [selectedLayout, setSelectedLayout] = useState<LayoutRectangle | null>(null);
+  const hasOneSelectedChip = groups.length === 1 && protectionScope === null;
+  useEffect(() => {
+    if (selectedLayout === null || !hasOneSelectedChip) return;
+    const x = Math.max(0, selectedLayout.x + (selectedLayout.width - width) / 2);
+    scrollRef.current?.scrollTo({ x, animated: !reducesMotion });
+  }, [selectedLayout, hasOneSelectedChip, width, reducesMotion]);
 
   return (
     <ScrollView
@@ -78,7 +91,8 @@ export function FilterChips({ groups, protectionScope, onChange }: Props): React
           key={group}
           group={group}
           isSelected={groups.includes(group)}
-          onToggle={handleToggle}
+          onChange={onChange}
+          onSelectedLayout={setSelectedLayout}
         />
       ))}
     </ScrollView>
