@@ -197,3 +197,13 @@ describe('map', () => {
     expect(screen.getByText(/This version has no map/)).toBeOnTheScreen();
   });
 });
+
+test('removing a filter restores every row, also those below the screen', async () => {
+  await openFindHelp();
+  const expectedNames = getListedNames();
+  await pressControl('Health care', 'checkbox');
+
+  await pressControl('Health care', 'checkbox');
+
+  expect(getListedNames()).toEqual(expectedNames);
+});

@@ -54,6 +54,20 @@ describe('search', () => {
     expect(screen.getByRole('heading', { name: 'If you are a migrant' })).toBeOnTheScreen();
   });
 
+  test('shows no result before she types', async () => {
+    await openRights();
+
+    expect(screen.queryByText('See what you can do')).toBeNull();
+  });
+
+  test('hides the covered list from a screen reader', async () => {
+    await openRights();
+
+    await typeText(SEARCH_LABEL, 'no papers');
+
+    expect(screen.queryByText('What is happening to you?')).toBeNull();
+  });
+
   test('leads back to the list when nothing matches', async () => {
     await openRights();
     await typeText(SEARCH_LABEL, 'zanahoria');
