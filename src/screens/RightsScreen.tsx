@@ -45,7 +45,7 @@ export function RightsScreen(): ReactNode {
       </View>
       <View style={styles.body}>
         {/* The results cover the list, which keeps its views and its scroll position. */}
-        <View aria-hidden={results !== null} style={styles.body}>
+        <View aria-hidden={results !== null} collapsable={false} style={styles.body}>
           {topics ? <TopicList topics={topics} onOpenTopic={openTopic} /> : <LoadingIndicator />}
         </View>
         {/* Rendered ahead with other topics, so that the first search only updates the rows. */}
