@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { isReferencedHelplineId, type ReferencedHelplineId } from '../../domain/helplineReference';
+import { preventWrapping } from '../../domain/lineBreaks';
 import { useStores } from '../../hooks/useAppContext';
 import { useHelplinePhone } from '../../hooks/useHelplinePhone';
 import { InlineLink } from '../InlineLink';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 function HelplineLink({ helplineId }: { helplineId: ReferencedHelplineId }): ReactNode {
   const { call } = useStores();
   const phone = useHelplinePhone(helplineId);
   return (
     <InlineLink isPhone onPress={() => call.dialPhone(phone)}>
-      {phone.replaceAll(' ', NO_BREAK_SPACE)}
+      {preventWrapping(phone)}
     </InlineLink>
   );
 }
